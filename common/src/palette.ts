@@ -1,0 +1,62 @@
+/** Waypost's colours, shared by the app and the back office. Text pairs meet 4.5:1 contrast. */
+export const BRAND_COLORS = {
+    teal: '#264653',
+    green: '#207665',
+    mint: '#78DBC8',
+    lime: '#DFE17B',
+    pink: '#D1406C',
+    amber: '#F5B83D',
+    red: '#C62839',
+    black: '#0D0E0E',
+    white: '#FFFFFF',
+};
+
+export const LIGHT_PALETTE = {
+    page: '#E4ECEA',
+    card: '#FFFFFF',
+    text: '#0D0E0E',
+    secondaryText: '#55646A',
+    divider: '#D5DFDD',
+    inputBorder: '#76858A',
+    primary: '#264653',
+    onPrimary: '#FFFFFF',
+    link: '#207665',
+    iconTile: '#DDF3EE',
+    icon: '#264653',
+    warningText: '#7A4E00',
+    warningTile: '#FDEFCF',
+    dangerText: '#B3202F',
+    dangerTile: '#FBE3E5',
+    sea: '#BFDDE6',
+    land: '#EEF0E2',
+    contour: '#5C9A68',
+    trailLine: '#264653',
+    recordedLine: '#1C68D1',
+    lineCasing: '#FFFFFF',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+    page: '#0D1516',
+    card: '#1B2A2E',
+    text: '#FFFFFF',
+    secondaryText: '#A9B8B6',
+    divider: '#2E4045',
+    inputBorder: '#74888A',
+    primary: '#78DBC8',
+    onPrimary: '#0D1516',
+    link: '#78DBC8',
+    iconTile: '#264653',
+    icon: '#78DBC8',
+    warningText: '#F5C662',
+    warningTile: '#40351A',
+    dangerText: '#FF9AA4',
+    dangerTile: '#472127',
+    sea: '#10262E',
+    land: '#1E2B29',
+    contour: '#5FA487',
+    trailLine: '#78DBC8',
+    recordedLine: '#6FB1FF',
+    lineCasing: '#0D1516',
+};

@@ -1,0 +1,3 @@
+import type { StoredAttraction } from '@waypost/common';
+
+export const ATTRACTIONS: StoredAttraction[] = [];

@@ -1,0 +1,3 @@
+import type { StoredCustomsArticle } from '@waypost/common';
+
+export const CUSTOMS_ARTICLES: StoredCustomsArticle[] = [];

@@ -1,0 +1,3 @@
+import type { StoredEmergencyNumbers } from '@waypost/common';
+
+export const EMERGENCY_NUMBERS: StoredEmergencyNumbers[] = [];

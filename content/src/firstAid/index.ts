@@ -1,0 +1,3 @@
+import type { StoredFirstAidTopic } from '@waypost/common';
+
+export const FIRST_AID_TOPICS: StoredFirstAidTopic[] = [];

@@ -1,0 +1,3 @@
+import type { StoredHelpline } from '@waypost/common';
+
+export const HELPLINES: StoredHelpline[] = [];

@@ -1,0 +1,3 @@
+import type { StoredPhrase } from '@waypost/common';
+
+export const PHRASES: StoredPhrase[] = [];

@@ -1,0 +1,3 @@
+import type { StoredSafetyGuide } from '@waypost/common';
+
+export const SAFETY_GUIDES: StoredSafetyGuide[] = [];
