@@ -1,0 +1,3 @@
+import type { AudioGateway } from '../audio.gateway';
+
+export class ExpoAudioGateway implements AudioGateway {}

@@ -1,0 +1,3 @@
+import type { BatteryGateway } from '../battery.gateway';
+
+export class ExpoBatteryGateway implements BatteryGateway {}

@@ -1,0 +1,3 @@
+import type { CameraGateway } from '../camera.gateway';
+
+export class ExpoCameraGateway implements CameraGateway {}

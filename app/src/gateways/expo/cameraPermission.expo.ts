@@ -1,0 +1,3 @@
+import type { CameraPermissionGateway } from '../cameraPermission.gateway';
+
+export class ExpoCameraPermissionGateway implements CameraPermissionGateway {}

@@ -1,0 +1,3 @@
+import type { CompassGateway } from '../compass.gateway';
+
+export class ExpoCompassGateway implements CompassGateway {}

@@ -1,0 +1,12 @@
+import type { ViewGateways } from '../gateways';
+import { ExpoCameraGateway } from './camera.expo';
+import { ExpoMapGateway } from './map.expo';
+import { ExpoViewCaptureGateway } from './viewCapture.expo';
+
+export function createExpoViewGateways(): ViewGateways {
+    return {
+        camera: new ExpoCameraGateway(),
+        map: new ExpoMapGateway(),
+        viewCapture: new ExpoViewCaptureGateway(),
+    };
+}

@@ -1,0 +1,3 @@
+import type { LocationGateway } from '../location.gateway';
+
+export class ExpoLocationGateway implements LocationGateway {}

@@ -1,0 +1,3 @@
+import type { MapGateway } from '../map.gateway';
+
+export class ExpoMapGateway implements MapGateway {}

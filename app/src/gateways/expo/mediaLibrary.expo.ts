@@ -1,0 +1,3 @@
+import type { MediaLibraryGateway } from '../mediaLibrary.gateway';
+
+export class ExpoMediaLibraryGateway implements MediaLibraryGateway {}

@@ -1,0 +1,3 @@
+import type { PedometerGateway } from '../pedometer.gateway';
+
+export class ExpoPedometerGateway implements PedometerGateway {}

@@ -1,0 +1,3 @@
+import type { SpeechGateway } from '../speech.gateway';
+
+export class ExpoSpeechGateway implements SpeechGateway {}

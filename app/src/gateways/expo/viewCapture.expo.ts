@@ -1,0 +1,3 @@
+import type { ViewCaptureGateway } from '../viewCapture.gateway';
+
+export class ExpoViewCaptureGateway implements ViewCaptureGateway {}

@@ -1,0 +1,3 @@
+import type { VolumeGateway } from '../volume.gateway';
+
+export class ExpoVolumeGateway implements VolumeGateway {}

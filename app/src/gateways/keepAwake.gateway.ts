@@ -1,0 +1,4 @@
+export interface KeepAwakeGateway {
+    /** Keeps the screen on until the returned function is called. */
+    keepScreenOn(tag: string): () => void;
+}

@@ -1,0 +1,6 @@
+import type { MapGateway } from '../../app/src/gateways/map.gateway';
+import type { FakeEnvironment } from './fakeEnvironment';
+
+export class FakeMapGateway implements MapGateway {
+    constructor(private readonly environment: FakeEnvironment) {}
+}
