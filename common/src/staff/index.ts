@@ -1,1 +1,4 @@
-export {};
+export * from './account.schema';
+export * from './audit.schema';
+export * from './officeSettings.schema';
+export * from './rescue.schema';
