@@ -1,1 +1,4 @@
-export {};
+export * from './editing.schema';
+export * from './editingPaths';
+export * from './import.schema';
+export * from './itemDraft';
