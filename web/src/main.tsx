@@ -1,0 +1,14 @@
+import '@fontsource-variable/dm-sans/index.css';
+import '@mantine/core/styles.css';
+import '@mantine/notifications/styles.css';
+
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { App } from './App';
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+    <StrictMode>
+        <App />
+    </StrictMode>,
+);

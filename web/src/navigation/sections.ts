@@ -1,0 +1,28 @@
+import { mdiBellOutline, mdiChartBar, mdiGiftOutline, mdiLifebuoy, mdiRss } from '@mdi/js';
+import type { StaffRole } from '@waypost/common';
+import type { ComponentType } from 'react';
+
+import { AlertsRoutes } from '../components/Alerts/AlertsRoutes';
+import { FeedsPage } from '../components/Feeds/FeedsPage';
+import { GiftCounterPage } from '../components/GiftCounter/GiftCounterPage';
+import { RescuePage } from '../components/Rescue/RescuePage';
+import type { SidebarLink } from '../components/Shell/Sidebar';
+import { UsagePage } from '../components/Usage/UsagePage';
+
+interface Section extends SidebarLink {
+    /** Renders every path under `path`; it may declare `<Routes>` of its own. */
+    Component: ComponentType;
+}
+
+/** The sidebar of each role. The first section opens after sign-in. */
+export const SECTIONS_BY_ROLE: Record<StaffRole, [Section, ...Section[]]> = {
+    editor: [
+        { path: '/alerts', label: 'Alerts', icon: mdiBellOutline, Component: AlertsRoutes },
+        { path: '/feeds', label: 'Feeds', icon: mdiRss, Component: FeedsPage },
+    ],
+    rescuer: [{ path: '/rescue', label: 'Find a hiker', icon: mdiLifebuoy, Component: RescuePage }],
+    redemptionClerk: [
+        { path: '/gifts', label: 'Gift counter', icon: mdiGiftOutline, Component: GiftCounterPage },
+    ],
+    admin: [{ path: '/usage', label: 'Usage', icon: mdiChartBar, Component: UsagePage }],
+};

@@ -1,0 +1,65 @@
+:global(body) {
+    background: var(--wp-page);
+    overflow-wrap: break-word;
+}
+
+/* A label wraps instead of being cut off at large text sizes. */
+.button {
+    height: auto;
+    min-height: 3rem;
+    max-width: 100%;
+    padding-block: 0.5rem;
+    font-weight: 700;
+}
+
+.buttonLabel {
+    white-space: normal;
+    line-height: 1.25;
+}
+
+.chip {
+    --chip-size: 3rem;
+    --chip-icon-color: var(--wp-on-primary);
+    font-weight: 500;
+}
+
+.input {
+    --input-height-md: 3rem;
+}
+
+.input[data-variant='default']:not([data-error]) {
+    --input-bd: var(--wp-input-border);
+}
+
+.input:focus-within input,
+.input:focus-within textarea,
+.input:focus-within select {
+    border-color: var(--input-bd-focus);
+}
+
+.input:focus-within {
+    border-radius: var(--mantine-radius-md);
+    outline: 2px solid var(--input-bd-focus);
+    outline-offset: -1px;
+}
+
+.inputLabel {
+    margin-bottom: 0.25rem;
+    font-size: 0.9375rem;
+    font-weight: 600;
+}
+
+.modalTitle {
+    font-size: 1.25rem;
+    font-weight: 700;
+    line-height: 1.3;
+}
+
+.pageControl[data-active] {
+    color: var(--wp-on-primary);
+}
+
+.tableHeading {
+    color: var(--wp-secondary-text);
+    font-weight: 600;
+}
