@@ -1,1 +1,3 @@
-export {};
+export * from './alertEditing.schema';
+export * from './feed.schema';
+export * from './notification';
