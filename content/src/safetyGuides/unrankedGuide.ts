@@ -1,0 +1,3 @@
+import type { StoredSafetyGuide } from '@waypost/common';
+
+export type UnrankedGuide = Omit<StoredSafetyGuide, 'rank'>;
