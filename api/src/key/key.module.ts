@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { KeyService } from './key.service';
+
+@Module({ providers: [KeyService], exports: [KeyService] })
+export class KeyModule {}

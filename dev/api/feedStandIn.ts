@@ -1,0 +1,5 @@
+import type { StandIn } from './standIn';
+
+export async function createFeedStandIn(_openDataDirectory: string | undefined): Promise<StandIn> {
+    return {};
+}
