@@ -1,3 +1,0 @@
-import type { MapGateway } from '../map.gateway';
-
-export class ExpoMapGateway implements MapGateway {}
