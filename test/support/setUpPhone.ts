@@ -17,3 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Hermes lacks these, so code that depends on them must fail here too.
 Reflect.deleteProperty(Intl, 'PluralRules');
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
+
+// A real sheet mounts and unmounts at the end of animations that need native layout events.
+jest.mock('@gorhom/bottom-sheet', () => ({
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal: jest.requireActual('./MockBottomSheetModal').MockBottomSheetModal,
+}));
+
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

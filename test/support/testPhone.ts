@@ -1,5 +1,5 @@
 import type { AppConfig } from '../../app/src/gateways/appConfig';
-import { createServices, type Services } from '../../app/src/services/createServices';
+import type { Services } from '../../app/src/services/createServices';
 import { flushPromises } from '../../dev/gateways/clock.fake';
 import { createFakeGateways, type FakeGateways } from '../../dev/gateways/createFakeGateways';
 import {
@@ -7,6 +7,7 @@ import {
     restartFakeEnvironment,
     type FakeEnvironment,
 } from '../../dev/gateways/fakeEnvironment';
+import { startServices } from '../../dev/gateways/startServices';
 import { FakeContentServer } from '../../dev/servers/fakeContentServer';
 
 /** 09:00 on Monday 11 January 2027 in Hong Kong. */
@@ -30,7 +31,7 @@ export class TestPhone {
 
     /** Starts the services and lets the launch-time requests to stand-in servers finish. */
     async launch(): Promise<void> {
-        this.services = createServices(this.gateways);
+        this.services = startServices(this.gateways);
         await this.services.initialization;
         await flushPromises();
     }

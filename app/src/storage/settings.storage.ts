@@ -7,6 +7,8 @@ import type { StoredValueFormat } from './storedValue';
 const settingsSchema = z.object({
     languagePreference: z.union([languageSchema, z.literal('system')]).catch('system'),
     themePreference: z.enum(['system', 'light', 'dark']).catch('system'),
+    /** Multiplies the phone's own text size. */
+    textScale: z.literal([1, 1.5, 2]).catch(1),
     followedCountryCodes: z.array(countryCodeSchema).catch([]),
     notificationTopics: z.array(z.enum(ALERT_TYPES)).catch([...ALERT_TYPES]),
     /** The district that the user picked for weather and nearby help. */

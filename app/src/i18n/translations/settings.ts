@@ -1,3 +1,75 @@
 import { defineTranslations } from '../defineTranslations';
 
-export const settings = defineTranslations({});
+export const settings = defineTranslations({
+    title: ['Settings', '設定', '设置'],
+    summary: [
+        'Notifications, language and storage',
+        '通知、語言及儲存空間',
+        '通知、语言及存储空间',
+    ],
+    notifications: ['Notifications', '通知', '通知'],
+    'topic.emergency': ['Emergency alerts', '緊急警示', '紧急警示'],
+    'topic.weather': ['Weather warnings', '天氣警告', '天气警告'],
+    'topic.travel': ['Travel alerts', '外遊警示', '外游警示'],
+    'topic.traffic': ['Special traffic arrangements', '特別交通安排', '特别交通安排'],
+    'channel.tracking': ['Hiker tracking', '遠足留蹤', '远足留踪'],
+    'channel.offTrail': ['Off-trail warnings', '偏離路線警告', '偏离路线警告'],
+    alwaysOn: ['Always on', '長期開啟', '始终开启'],
+    channelDisabled: [
+        'Switched off in your phone’s settings',
+        '已在電話設定中關閉',
+        '已在手机设置中关闭',
+    ],
+    promptTitle: ['Get alerts as they are issued', '即時接收警示', '即时接收警示'],
+    promptMessage: [
+        'Allow notifications for emergencies, weather and travel.',
+        '允許通知，以接收緊急、天氣及外遊警示。',
+        '允许通知，以接收紧急、天气及外游警示。',
+    ],
+    allow: ['Allow', '允許', '允许'],
+    blockedTitle: ['Alerts can’t reach this phone', '這部電話未能接收警示', '此手机无法接收警示'],
+    blockedMessage: [
+        'Notifications are off for Waypost, emergency alerts included.',
+        '同路的通知已關閉，包括緊急警示。',
+        '同路的通知已关闭，包括紧急警示。',
+    ],
+    channelsBlockedTitle: [
+        'Some alerts can’t reach this phone',
+        '這部電話未能接收部分警示',
+        '此手机无法接收部分警示',
+    ],
+    registrationFailedTitle: [
+        'Notifications aren’t up to date',
+        '通知設定尚未更新',
+        '通知设置尚未更新',
+    ],
+    registrationFailedMessage: [
+        'Waypost will try again when you are online.',
+        '連線後同路會自動再試。',
+        '联网后同路会自动重试。',
+    ],
+    display: ['Display', '顯示', '显示'],
+    language: ['Language', '語言', '语言'],
+    theme: ['Theme', '主題', '主题'],
+    textSize: ['Text size', '文字大小', '文字大小'],
+    followPhone: ['Same as phone', '跟隨電話設定', '跟随手机设置'],
+    'theme.light': ['Light', '淺色', '浅色'],
+    'theme.dark': ['Dark', '深色', '深色'],
+    'textSize.large': ['Large', '大', '大'],
+    'textSize.largest': ['Largest', '最大', '最大'],
+    storage: ['Storage', '儲存空間', '存储空间'],
+    clearCache: ['Clear cache', '清除快取', '清除缓存'],
+    cacheSize: ['{{size}} of lists and maps', '列表及地圖共 {{size}}', '列表及地图共 {{size}}'],
+    clearCacheTitle: ['Clear the cache?', '清除快取？', '清除缓存？'],
+    clearCacheMessage: [
+        'Downloaded lists and maps won’t work offline until they load again. Your journal, contacts, favourites, stamps and hiker tracking are not affected.',
+        '已下載的列表及地圖須重新載入才可離線使用。你的日誌、聯絡人、收藏、印章及遠足留蹤不受影響。',
+        '已下载的列表及地图须重新加载才可离线使用。你的日志、联系人、收藏、印章及远足留踪不受影响。',
+    ],
+    cacheCleared: ['Cache cleared', '已清除快取', '已清除缓存'],
+    clearCacheFailed: [
+        'Couldn’t clear the cache. Try again.',
+        '未能清除快取，請再試一次。',
+        '未能清除缓存，请重试。',
+    ],
+});

@@ -1,0 +1,8 @@
+import type { FeatureScreens } from '../featureScreens';
+
+export interface GuideParamList {
+    DistrictGuide: undefined;
+    ArCamera: undefined;
+}
+
+export const guideScreens: FeatureScreens<GuideParamList> = { inTabs: {} };

@@ -1,0 +1,7 @@
+import type { FeatureScreens } from '../featureScreens';
+
+export interface TrackingParamList {
+    Tracking: undefined;
+}
+
+export const trackingScreens: FeatureScreens<TrackingParamList> = { inTabs: {} };
