@@ -1,6 +1,9 @@
 import { problemSchema, type Problem } from '@waypost/common';
 import type { z } from 'zod';
 
+import { capitalizeText } from '../domain/formatText';
+import type { FieldErrors } from '../domain/validateForm';
+
 const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** A failed request. `message` is written for the user. */
@@ -16,6 +19,12 @@ export class ApiError extends Error {
 
 export function hasStatus(error: unknown, status: number): boolean {
     return error instanceof ApiError && error.problem?.status === status;
+}
+
+/** The errors that the API reported for single fields of the request. */
+export function getFieldErrors(error: unknown): FieldErrors {
+    const errors = error instanceof ApiError ? (error.problem?.errors ?? []) : [];
+    return Object.fromEntries(errors.map(({ path, message }) => [path, capitalizeText(message)]));
 }
 
 export interface RequestOptions {

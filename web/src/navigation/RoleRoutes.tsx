@@ -2,6 +2,7 @@ import type { StaffRole } from '@waypost/common';
 import type { ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
 
+import { PasswordPage } from '../components/Password/PasswordPage';
 import { NotFoundPage } from '../components/Shell/NotFoundPage';
 import { Shell } from '../components/Shell/Shell';
 import { SignOutPage } from '../components/SignIn/SignOutPage';
@@ -17,6 +18,7 @@ export function RoleRoutes({ role }: { role: StaffRole }): ReactElement {
                 {sections.map(({ path, Component }) => (
                     <Route key={path} path={`${path}/*`} element={<Component />} />
                 ))}
+                <Route path="password" element={<PasswordPage />} />
                 <Route path="sign-out" element={<SignOutPage />} />
                 <Route path="*" element={<NotFoundPage />} />
             </Route>

@@ -1,8 +1,18 @@
-import { mdiBellOutline, mdiChartBar, mdiGiftOutline, mdiLifebuoy, mdiRss } from '@mdi/js';
+import {
+    mdiAccountMultipleOutline,
+    mdiBellOutline,
+    mdiChartBar,
+    mdiClipboardTextClockOutline,
+    mdiGiftOutline,
+    mdiLifebuoy,
+    mdiRss,
+} from '@mdi/js';
 import type { StaffRole } from '@waypost/common';
 import type { ComponentType } from 'react';
 
+import { AccountsPage } from '../components/Accounts/AccountsPage';
 import { AlertsRoutes } from '../components/Alerts/AlertsRoutes';
+import { AuditPage } from '../components/Audit/AuditPage';
 import { FeedsPage } from '../components/Feeds/FeedsPage';
 import { GiftCounterPage } from '../components/GiftCounter/GiftCounterPage';
 import { RescuePage } from '../components/Rescue/RescuePage';
@@ -24,5 +34,19 @@ export const SECTIONS_BY_ROLE: Record<StaffRole, [Section, ...Section[]]> = {
     redemptionClerk: [
         { path: '/gifts', label: 'Gift counter', icon: mdiGiftOutline, Component: GiftCounterPage },
     ],
-    admin: [{ path: '/usage', label: 'Usage', icon: mdiChartBar, Component: UsagePage }],
+    admin: [
+        {
+            path: '/accounts',
+            label: 'Accounts',
+            icon: mdiAccountMultipleOutline,
+            Component: AccountsPage,
+        },
+        {
+            path: '/audit',
+            label: 'Audit log',
+            icon: mdiClipboardTextClockOutline,
+            Component: AuditPage,
+        },
+        { path: '/usage', label: 'Usage', icon: mdiChartBar, Component: UsagePage },
+    ],
 };

@@ -55,8 +55,9 @@
     line-height: 1.3;
 }
 
-.pageControl[data-active] {
-    color: var(--wp-on-primary);
+.menuItem {
+    min-height: 3rem;
+    font-size: 1rem;
 }
 
 .tableHeading {

@@ -133,6 +133,7 @@ export const theme = createTheme({
             defaultProps: { inputWrapperOrder: DESCRIPTION_BELOW_INPUT },
             classNames: { label: classes.inputLabel },
         },
+        Menu: { classNames: { item: classes.menuItem } },
         Modal: {
             defaultProps: {
                 centered: true,
@@ -145,7 +146,6 @@ export const theme = createTheme({
         MultiSelect: MEDIUM_SIZE,
         NativeSelect: MEDIUM_SIZE,
         NumberInput: { defaultProps: { size: 'md', hideControls: true } },
-        Pagination: { defaultProps: { size: 'xl' }, classNames: { control: classes.pageControl } },
         PasswordInput: MEDIUM_SIZE,
         Radio: { defaultProps: { size: 'md', iconColor: 'var(--wp-on-primary)' } },
         Select: MEDIUM_SIZE,

@@ -8,16 +8,24 @@ import classes from './style.module.css';
 
 interface PageHeaderProps {
     title: string;
+    /** Replaces `title` in the tab and in the browser's history. */
+    documentTitle?: string;
     description?: ReactNode;
     /** The link to the parent page. */
     back?: { to: string; label: string };
     actions?: ReactNode;
 }
 
-export function PageHeader({ title, description, back, actions }: PageHeaderProps): ReactElement {
+export function PageHeader({
+    title,
+    documentTitle = title,
+    description,
+    back,
+    actions,
+}: PageHeaderProps): ReactElement {
     return (
         <header>
-            <title>{`${title} · Waypost`}</title>
+            <title>{`${documentTitle} · Waypost`}</title>
             {back && (
                 <Link to={back.to} className={classes.backLink}>
                     <Icon path={mdiArrowLeft} size={18} />

@@ -267,3 +267,10 @@ a.row {
     font-weight: 500;
     line-height: 1.3;
 }
+
+.fieldGrid {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(min(100%, 11rem), 1fr));
+    align-items: start;
+    gap: 16px;
+}

@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+    createCollectionResponseSchema,
+    type CollectionName,
+    type CollectionResponse,
+} from '@waypost/common';
+
+import { MINUTE_MS } from '../domain/formatTime';
+import { requestJson } from './apiClient';
+
+export const PUBLISHED_QUERY_KEY = ['published'];
+
+/** A collection as the app receives it, in English. */
+export function usePublishedCollection<Name extends CollectionName>(
+    name: Name,
+    isEnabled = true,
+): UseQueryResult<CollectionResponse<Name>> {
+    return useQuery({
+        queryKey: [...PUBLISHED_QUERY_KEY, name],
+        queryFn: () => requestJson(`/${name}`, createCollectionResponseSchema(name)),
+        enabled: isEnabled,
+        staleTime: 10 * MINUTE_MS,
+    });
+}
