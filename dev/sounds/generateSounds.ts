@@ -1,0 +1,65 @@
+/** Writes the app's sounds. Run it with `npx tsx dev/sounds/generateSounds.ts`. */
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { BEAT_INTERVAL_MS } from '../../app/src/domain/compressionBeat';
+import { SECOND_MS } from '../../app/src/domain/time';
+import type { SoundName } from '../../app/src/gateways/audio.gateway';
+
+interface Sound {
+    durationS: number;
+    /** Returns a value from -1 to 1. */
+    getSample(timeS: number): number;
+}
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../app/assets/sounds');
+const SAMPLE_RATE_HZ = 22_050;
+const BYTES_PER_SAMPLE = 2;
+const HEADER_BYTE_COUNT = 44;
+const MAX_SAMPLE_VALUE = 32_767;
+
+const BEAT_INTERVAL_S = BEAT_INTERVAL_MS / SECOND_MS;
+const CLICK_FREQUENCY_HZ = 1500;
+const CLICK_DECAY_S = 0.03;
+
+const SOUNDS: Record<SoundName, Sound> = {
+    metronome: {
+        // 11 beats are a whole number of samples, so the loop keeps its rate.
+        durationS: 11 * BEAT_INTERVAL_S,
+        getSample: (timeS) => {
+            const beatTimeS = timeS % BEAT_INTERVAL_S;
+            return (
+                Math.sin(2 * Math.PI * CLICK_FREQUENCY_HZ * beatTimeS) *
+                Math.exp(-beatTimeS / CLICK_DECAY_S)
+            );
+        },
+    },
+};
+
+/** Encodes mono 16-bit PCM. Compressed formats pad their ends, which leaves a gap in a loop. */
+function encodeWav(sound: Sound): Buffer {
+    const sampleCount = Math.round(sound.durationS * SAMPLE_RATE_HZ);
+    const wav = Buffer.alloc(HEADER_BYTE_COUNT + sampleCount * BYTES_PER_SAMPLE);
+    wav.write('RIFF', 0);
+    wav.writeUInt32LE(wav.length - 8, 4);
+    wav.write('WAVEfmt ', 8);
+    wav.writeUInt32LE(16, 16); // Format chunk size
+    wav.writeUInt16LE(1, 20); // PCM
+    wav.writeUInt16LE(1, 22); // Channel count
+    wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
+    wav.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
+    wav.writeUInt16LE(BYTES_PER_SAMPLE, 32);
+    wav.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
+    wav.write('data', 36);
+    wav.writeUInt32LE(sampleCount * BYTES_PER_SAMPLE, 40);
+    for (let index = 0; index < sampleCount; index += 1) {
+        const value = Math.round(sound.getSample(index / SAMPLE_RATE_HZ) * MAX_SAMPLE_VALUE);
+        wav.writeInt16LE(value, HEADER_BYTE_COUNT + index * BYTES_PER_SAMPLE);
+    }
+    return wav;
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const [name, sound] of Object.entries(SOUNDS)) {
+    writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(sound));
+}
