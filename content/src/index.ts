@@ -1,6 +1,7 @@
 import type { CollectionName, StoredItemOf } from '@waypost/common';
 
 import { ATTRACTIONS } from './attractions';
+import { CONTROL_POINTS } from './controlPoints';
 import { CUSTOMS_ARTICLES } from './customs';
 import { EMERGENCY_NUMBERS } from './emergencyNumbers';
 import { FIRST_AID_TOPICS } from './firstAid';
@@ -14,6 +15,7 @@ import { SAFETY_GUIDES } from './safetyGuides';
  */
 export const BUNDLED_CONTENT: { [Name in CollectionName]?: () => StoredItemOf<Name>[] } = {
     attractions: () => ATTRACTIONS,
+    'control-points': () => CONTROL_POINTS,
     customs: () => CUSTOMS_ARTICLES,
     'emergency-numbers': () => EMERGENCY_NUMBERS,
     'first-aid': () => FIRST_AID_TOPICS,

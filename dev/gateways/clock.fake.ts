@@ -48,6 +48,12 @@ export class FakeClockGateway implements ClockGateway {
         this.monotonicMs = Math.max(this.monotonicMs, endMs);
     }
 
+    /** Lets `durationMs` pass at once, as while a phone sleeps: overdue timers run late, once. */
+    skip(durationMs: number): Promise<void> {
+        this.monotonicMs += durationMs;
+        return this.advance(0);
+    }
+
     /** Changes the time of day as a user can; timers and the monotonic clock are unaffected. */
     shiftTime(deltaMs: number): void {
         this.offsetMs += deltaMs;

@@ -1,0 +1,9 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+    { name: 'travel' },
+    { name: 'outdoor', run: (driver) => driver.openTab('Outdoor') },
+    { name: 'info', run: (driver) => driver.openTab('Info') },
+    { name: 'more', run: (driver) => driver.openTab('More') },
+    { name: 'travel-offline', prepare: (driver) => driver.setNetwork('offline') },
+];
