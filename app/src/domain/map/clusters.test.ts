@@ -47,3 +47,10 @@ it('omits items far outside the view', () => {
 
     expect(new ClusterIndex(SITES).listClusters({ ...VIEWPORT, center, zoom: 16 })).toEqual([]);
 });
+
+it('splits a cluster at its split zoom', () => {
+    const index = new ClusterIndex(SITES);
+    const [{ splitZoom }] = index.listClusters(VIEWPORT);
+
+    expect(index.listClusters({ ...VIEWPORT, zoom: splitZoom })).toHaveLength(2);
+});

@@ -7,6 +7,8 @@ import { calculateWorldBox, MAX_ZOOM, unprojectFromWorld, type Viewport } from '
 export interface Cluster<Item> extends Coordinate {
     key: string;
     items: Item[];
+    /** The zoom at which the cluster splits; null for a single item. */
+    splitZoom: number | null;
 }
 
 /** Supercluster measures its radius on tiles of this width. */
@@ -43,13 +45,20 @@ export class ClusterIndex<Item extends Coordinate & { id: string }> {
             .map(({ properties, geometry }) => {
                 if ('item' in properties) {
                     const { item } = properties;
-                    return { key: item.id, lat: item.lat, lng: item.lng, items: [item] };
+                    return {
+                        key: item.id,
+                        lat: item.lat,
+                        lng: item.lng,
+                        items: [item],
+                        splitZoom: null,
+                    };
                 }
                 const [lng = 0, lat = 0] = geometry.coordinates;
                 const items = this.index
                     .getLeaves(properties.cluster_id, Infinity)
                     .map((leaf) => leaf.properties.item);
-                return { key: `cluster-${properties.cluster_id}`, lat, lng, items };
+                const splitZoom = this.index.getClusterExpansionZoom(properties.cluster_id);
+                return { key: `cluster-${properties.cluster_id}`, lat, lng, items, splitZoom };
             });
     }
 }

@@ -7,13 +7,7 @@ import type {
 } from '@waypost/common';
 
 export type MapPinKind =
-    | AmenityType
-    | Attraction['list']
-    | CycleRouteKind
-    | Facility['type']
-    | 'trail'
-    | 'parking'
-    | 'cluster';
+    AmenityType | Attraction['list'] | CycleRouteKind | Facility['type'] | 'trail' | 'parking';
 
 export interface MapPin extends Coordinate {
     id: string;

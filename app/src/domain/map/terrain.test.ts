@@ -1,6 +1,6 @@
 import { PATH_UNITS_PER_POINT } from './svgPath';
 import { createTerrainPaths, doesTerrainCover, prepareTerrain } from './terrain';
-import { fitCamera, projectToWorld } from './viewport';
+import { calculateExtent, fitCamera, projectToWorld } from './viewport';
 
 const SIZE = { width: 100, height: 100 };
 const VIEWPORT = { center: projectToWorld({ lat: 22.3, lng: 114.2 }), zoom: 12, ...SIZE };
@@ -40,7 +40,12 @@ it('draws a fitted square from edge to edge', () => {
         { lat: 22.29, lng: 114.19 },
         { lat: 22.31, lng: 114.21 },
     ];
-    const camera = fitCamera(corners, SIZE, { left: 0, top: 0, right: 0, bottom: 0 });
+    const camera = fitCamera(calculateExtent(corners), SIZE, {
+        left: 0,
+        top: 0,
+        right: 0,
+        bottom: 0,
+    });
     const terrain = prepareTerrain([createSquare('land', null)]);
 
     const [{ pathData }] = createTerrainPaths(terrain, { ...camera, ...SIZE });

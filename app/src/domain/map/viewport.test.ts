@@ -6,6 +6,7 @@ import {
     PROPERTY_PARAMETERS,
 } from '../../../../test/fixtures/arbitraries';
 import {
+    calculateExtent,
     calculateMetresPerPoint,
     fitCamera,
     MAX_FIT_ZOOM,
@@ -50,7 +51,7 @@ describe('fitCamera', () => {
     it('keeps every coordinate inside the padding', () => {
         fc.assert(
             fc.property(lineArbitrary, (line) => {
-                const viewport = { ...fitCamera(line, SIZE, PADDING), ...SIZE };
+                const viewport = { ...fitCamera(calculateExtent(line), SIZE, PADDING), ...SIZE };
 
                 for (const { x, y } of line.map((point) => projectToScreen(point, viewport))) {
                     expect(Math.min(x - 20, 340 - x, y - 100, 400 - y)).toBeGreaterThan(-0.01);
@@ -63,7 +64,7 @@ describe('fitCamera', () => {
     it('spans the padded width with a wide route', () => {
         const line = [PEAK, { ...PEAK, lng: 114.25 }];
 
-        const viewport = { ...fitCamera(line, SIZE, PADDING), ...SIZE };
+        const viewport = { ...fitCamera(calculateExtent(line), SIZE, PADDING), ...SIZE };
 
         expect(line.map((point) => Math.round(projectToScreen(point, viewport).x))).toEqual([
             20, 340,
@@ -71,18 +72,25 @@ describe('fitCamera', () => {
     });
 
     it('limits the zoom for a single coordinate', () => {
-        expect(fitCamera([PEAK], SIZE, PADDING).zoom).toBe(MAX_FIT_ZOOM);
+        expect(fitCamera(calculateExtent([PEAK]), SIZE, PADDING).zoom).toBe(MAX_FIT_ZOOM);
     });
 
     it('shows Hong Kong for an empty list', () => {
-        const { x } = projectToScreen(PEAK, { ...fitCamera([], SIZE, PADDING), ...SIZE });
+        const { x } = projectToScreen(PEAK, {
+            ...fitCamera(calculateExtent([]), SIZE, PADDING),
+            ...SIZE,
+        });
 
         expect(x).toBeGreaterThan(20);
         expect(x).toBeLessThan(340);
     });
 
     it('returns a finite camera when the padding exceeds the view', () => {
-        const { center, zoom } = fitCamera([PEAK], { width: 10, height: 10 }, PADDING);
+        const { center, zoom } = fitCamera(
+            calculateExtent([PEAK]),
+            { width: 10, height: 10 },
+            PADDING,
+        );
 
         expect([center.x, center.y, zoom].every(Number.isFinite)).toBe(true);
     });

@@ -99,17 +99,8 @@ export function calculateMetresPerPoint(lat: number, zoom: number): number {
     return parallelLengthM / calculateScale(zoom);
 }
 
-/** The offset from the centre of a view to the centre of the area inside `padding`. */
-export function calculatePaddingOffset({ left, top, right, bottom }: Padding): Point {
-    return { x: (left - right) / 2, y: (top - bottom) / 2 };
-}
-
-/** The closest camera that shows `coordinates` inside `padding`; Hong Kong for an empty list. */
-export function fitCamera(
-    coordinates: readonly Coordinate[],
-    size: Size,
-    padding: Padding,
-): Camera {
+/** The world box around `coordinates`, or around Hong Kong for an empty list. */
+export function calculateExtent(coordinates: readonly Coordinate[]): Box {
     // Mercator preserves order on each axis, so only two corners need projecting.
     const degrees = calculateBoundingBox(
         (coordinates.length > 0 ? coordinates : HONG_KONG_CORNERS).map(({ lat, lng }) => ({
@@ -119,11 +110,26 @@ export function fitCamera(
     );
     const northWest = projectToWorld({ lat: degrees.bottom, lng: degrees.left });
     const southEast = projectToWorld({ lat: degrees.top, lng: degrees.right });
-    const scale = Math.min(
-        Math.max(1, size.width - padding.left - padding.right) / (southEast.x - northWest.x),
-        Math.max(1, size.height - padding.top - padding.bottom) / (southEast.y - northWest.y),
-    );
-    const center = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };
-    const zoom = Math.min(MAX_FIT_ZOOM, clampZoom(Math.log2(scale / WORLD_WIDTH_AT_ZOOM_0)));
+    return { left: northWest.x, top: northWest.y, right: southEast.x, bottom: southEast.y };
+}
+
+/** The offset from the centre of a view to the centre of the area inside `padding`. */
+export function calculatePaddingOffset({ left, top, right, bottom }: Padding): Point {
+    return { x: (left - right) / 2, y: (top - bottom) / 2 };
+}
+
+/** The camera that shows `center` in the middle of the area inside `padding`. */
+export function centerCamera(center: Point, zoom: number, padding: Padding): Camera {
     return panCamera({ center, zoom }, calculatePaddingOffset(padding));
+}
+
+/** The closest camera that shows the world box `extent` inside `padding`. */
+export function fitCamera(extent: Box, size: Size, padding: Padding): Camera {
+    const { left, top, right, bottom } = extent;
+    const scale = Math.min(
+        Math.max(1, size.width - padding.left - padding.right) / (right - left),
+        Math.max(1, size.height - padding.top - padding.bottom) / (bottom - top),
+    );
+    const zoom = Math.min(MAX_FIT_ZOOM, clampZoom(Math.log2(scale / WORLD_WIDTH_AT_ZOOM_0)));
+    return centerCamera({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, padding);
 }
