@@ -3,7 +3,7 @@ import fastifyMultipart from '@fastify/multipart';
 import type { Provider } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { LogController } from 'fastify';
+import { LogController, type FastifyReply } from 'fastify';
 
 import { ApiConfig, type Environment } from '../config/apiConfig';
 import { AppModule } from './app.module';
@@ -15,6 +15,10 @@ import {
     registerRequestLog,
     type LogStream,
 } from './http/logging';
+import { serveOpenApi } from './http/openApi';
+import { sendProblem } from './http/problem.filter';
+import { registerSecurityHeaders } from './http/securityHeaders';
+import { serveOffice } from './office/serveOffice';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 /** Fastify's default of 100 is below the 200 characters of an item id. */
@@ -39,22 +43,28 @@ export async function createApplication({
         bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+        frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+            sendProblem(reply, error),
         trustProxy: config.server.TRUSTED_PROXIES.join(',') || false,
         logger: createLoggerOptions(config.server.LOG_LEVEL, logStream),
         logController: new LogController({ disableRequestLogging: true }),
     });
     const fastify = adapter.getInstance();
     registerRequestLog(fastify);
+    registerSecurityHeaders(fastify);
     await registerLimits(fastify, config.server.RATE_LIMIT_PER_MINUTE);
     await fastify.register(fastifyCookie);
     await fastify.register(fastifyMultipart);
+    await serveOffice(fastify, config.server);
 
-    return NestFactory.create<NestFastifyApplication>(
+    const application = await NestFactory.create<NestFastifyApplication>(
         AppModule.register(CoreModule.register(config, gatewayOverrides)),
         adapter,
         // Fastify parses JSON itself; Nest's parser would add HTML form bodies.
         { logger: new NestLogger(fastify.log), abortOnError: false, bodyParser: false },
     );
+    serveOpenApi(application);
+    return application;
 }
 
 /** Listens on the configured host and port. */

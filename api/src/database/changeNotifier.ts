@@ -9,10 +9,10 @@ import {
 } from 'typeorm';
 
 import { ApiConfig } from '../../config/apiConfig';
+import { CONNECT_TIMEOUT_MS } from './databaseUrl';
 
 const CHANNEL = 'waypost_change';
 const RECONNECT_DELAY_MS = 500;
-const CONNECT_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Tells every API process that a topic changed, so that each drops its cache of it. */

@@ -6,11 +6,8 @@ import { DataSource, type DataSourceOptions } from 'typeorm';
 
 import { ApiConfig } from '../../config/apiConfig';
 import { ChangeNotifier } from './changeNotifier';
-import { createConnectionError } from './databaseUrl';
+import { CONNECT_TIMEOUT_MS, createConnectionError } from './databaseUrl';
 import { migrateDatabase } from './migrateDatabase';
-
-/** Also bounds the wait for a pooled connection, so that an overloaded API answers 503. */
-const CONNECT_TIMEOUT_MS = 5000;
 
 function createOptions({ server }: ApiConfig): TypeOrmModuleOptions {
     return {

@@ -1,5 +1,8 @@
 const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/waypost';
 
+/** Also bounds the wait for a pooled connection, so that an overloaded API answers 503. */
+export const CONNECT_TIMEOUT_MS = 5000;
+
 /** The database of commands, development and tests. The production server has no default. */
 export function getDatabaseUrl(): string {
     return process.env.DATABASE_URL || LOCAL_DATABASE_URL;

@@ -33,8 +33,8 @@ export class StaffService {
     async createAccount(
         actor: Actor,
         { email, role }: CreateAccountRequest,
-        credentials = this.credentialService.generateCredentials(email),
     ): Promise<StaffEnrolment> {
+        const credentials = this.credentialService.generateCredentials(email);
         const storedCredentials = await this.credentialService.protectCredentials(credentials);
         try {
             return await this.dataSource.transaction(async (manager) => {

@@ -55,7 +55,12 @@ export const uploadPointsRequestSchema = z.object({
 });
 export type UploadPointsRequest = z.infer<typeof uploadPointsRequestSchema>;
 
-export const uploadPointsResponseSchema = z.object({ acceptedCount: z.number().int() });
+export const uploadPointsResponseSchema = z.object({
+    /** How many points of the request are stored, counting those that already were. */
+    acceptedCount: z.number().int(),
+    /** The indexes of the invalid points, when there are any. */
+    rejectedIndexes: z.array(z.number().int()).optional(),
+});
 export type UploadPointsResponse = z.infer<typeof uploadPointsResponseSchema>;
 
 export const updateSessionRequestSchema = z.object({ tripPlan: tripPlanSchema });

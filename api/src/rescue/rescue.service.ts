@@ -1,0 +1,118 @@
+import { Injectable } from '@nestjs/common';
+import type {
+    RescueSearchRequest,
+    RescueSearchResponse,
+    RescueSession,
+    StaffAccount,
+    TrackingPoint,
+    TripPlan,
+} from '@waypost/common';
+import { DataSource } from 'typeorm';
+
+import { AuditService } from '../audit/audit.service';
+import { maskPhone, maskPhoneInText, PHONE_KEY_PURPOSE } from '../audit/auditedPhone';
+import { Clock } from '../gateway/clock';
+import { KeyService } from '../key/key.service';
+
+/** Anyone can register sessions for a number. They share this many points, newest first. */
+const MAX_POINTS_PER_SEARCH = 100_000;
+const MAX_ISO_TIME_MS = Date.parse('9999-12-31T00:00:00Z');
+
+const SEARCH_STATEMENT = `
+    WITH session AS (
+        SELECT *, count(*) OVER () AS session_count
+        FROM tracking_session WHERE phone = $1 AND retained_until > $2
+    )
+    SELECT left(encode(sha256(id_hash), 'hex'), 12) AS reference,
+        started_at AS "startedAt", expires_at AS "expiresAt", retained_until AS "retainedUntil",
+        last_upload_at AS "lastUploadAt", battery_percent AS "batteryPercent",
+        trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs",
+        (
+            SELECT coalesce(json_strip_nulls(json_agg(point ORDER BY point.t)), '[]')
+            FROM (
+                SELECT lat, lng, t, accuracy_m AS "accuracyM", altitude_m AS "altitudeM"
+                FROM tracking_point WHERE session_key = session.key
+                ORDER BY t DESC LIMIT greatest(1, $3 / session_count)
+            ) AS point
+        ) AS points
+    FROM session
+    ORDER BY coalesce(last_upload_at, started_at) DESC, key DESC`;
+
+interface SessionRow {
+    reference: string;
+    startedAt: Date;
+    expiresAt: Date;
+    retainedUntil: Date;
+    lastUploadAt: Date | null;
+    batteryPercent: number | null;
+    tripPlan: TripPlan | null;
+    clockOffsetMs: number;
+    points: TrackingPoint[];
+}
+
+/** Clamped, so that one session's absurd times cannot make the whole response invalid. */
+function toServerTimeMs(phoneTimeMs: number, clockOffsetMs: number): number {
+    return Math.min(Math.max(phoneTimeMs + clockOffsetMs, 0), MAX_ISO_TIME_MS);
+}
+
+function correctTripPlan(tripPlan: TripPlan | null, clockOffsetMs: number): TripPlan | null {
+    if (!tripPlan?.plannedReturnAt) {
+        return tripPlan;
+    }
+    const returnMs = toServerTimeMs(Date.parse(tripPlan.plannedReturnAt), clockOffsetMs);
+    return { ...tripPlan, plannedReturnAt: new Date(returnMs).toISOString() };
+}
+
+function toRescueSession({ clockOffsetMs, ...row }: SessionRow, now: Date): RescueSession {
+    return {
+        reference: row.reference,
+        state: row.expiresAt > now ? 'active' : 'expired',
+        startedAt: row.startedAt.toISOString(),
+        expiresAt: row.expiresAt.toISOString(),
+        retainedUntil: row.retainedUntil.toISOString(),
+        lastUploadAt: row.lastUploadAt?.toISOString() ?? null,
+        batteryPercent: row.batteryPercent,
+        tripPlan: correctTripPlan(row.tripPlan, clockOffsetMs),
+        points: row.points.map((point) => ({
+            ...point,
+            t: toServerTimeMs(point.t, clockOffsetMs),
+        })),
+    };
+}
+
+@Injectable()
+export class RescueService {
+    constructor(
+        private readonly dataSource: DataSource,
+        private readonly auditService: AuditService,
+        private readonly keyService: KeyService,
+        private readonly clock: Clock,
+    ) {}
+
+    /**
+     * The audit entry commits before anything is read. It omits the result, because an
+     * administrator must not learn whether a number is tracked.
+     */
+    async searchSessions(
+        rescuer: StaffAccount,
+        { phone, reason, isRefresh }: RescueSearchRequest,
+    ): Promise<RescueSearchResponse> {
+        await this.auditService.recordEvent({
+            actor: rescuer,
+            action: isRefresh ? 'rescue.refresh' : 'rescue.search',
+            target: maskPhone(phone),
+            phoneHash: this.keyService.hashValue(PHONE_KEY_PURPOSE, phone),
+            details: { reason: maskPhoneInText(reason, phone) },
+        });
+        const now = this.clock.getNow();
+        const rows = await this.dataSource.query<SessionRow[]>(SEARCH_STATEMENT, [
+            phone,
+            now,
+            MAX_POINTS_PER_SEARCH,
+        ]);
+        return {
+            searchedAt: now.toISOString(),
+            sessions: rows.map((row) => toRescueSession(row, now)),
+        };
+    }
+}
