@@ -1,0 +1,49 @@
+import type { Coordinate } from '@waypost/common';
+
+import type { ActivityRecord } from '../../app/src/domain/recording/activityRecord';
+import { createRecord, type ActivityDetails } from '../../app/src/domain/recording/createRecord';
+import { roundPoint } from '../../app/src/domain/recording/pointSampler';
+import { HONG_KONG_UTC_OFFSET_MINUTES, SECOND_MS } from '../../app/src/domain/time';
+import { convertOffset } from './simulateMovement';
+
+type SamplePosition = Coordinate & { altitudeM?: number };
+
+/** A line to the east that winds 100 m to each side, with its points 5 to 7 m apart. */
+export function createWindingLine(pointCount: number): SamplePosition[] {
+    return Array.from({ length: pointCount }, (_, index) => ({
+        ...convertOffset([index * 5, 100 * Math.sin(index / 25)]),
+        altitudeM: 300 + 200 * Math.sin(index / 150),
+    }));
+}
+
+/** A record of `lines`, whose points are evenly spread over `durationS`. */
+export function createSampleRecord(
+    lines: readonly (readonly SamplePosition[])[],
+    details: Partial<ActivityDetails> = {},
+): ActivityRecord {
+    const { startedAt = '2027-01-09T01:00:00.000Z', durationS = 3600 } = details;
+    const startedAtMs = Date.parse(startedAt);
+    const intervalMs = (durationS * SECOND_MS) / lines.flat().length;
+    let pointIndex = 0;
+    const segments = lines.map((line) =>
+        line.map((position) =>
+            roundPoint({ ...position, t: startedAtMs + intervalMs * pointIndex++ }),
+        ),
+    );
+    return createRecord(
+        {
+            id: 'record-1',
+            kind: 'hike',
+            trailId: null,
+            routeName: null,
+            startedAt,
+            endedAt: new Date(startedAtMs + durationS * SECOND_MS).toISOString(),
+            utcOffsetMinutes: HONG_KONG_UTC_OFFSET_MINUTES,
+            durationS,
+            steps: null,
+            isStepCountPartial: false,
+            ...details,
+        },
+        segments,
+    );
+}
