@@ -1,4 +1,18 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { PushModule } from '../push/push.module';
+import { AlertEditingController } from './alertEditing.controller';
+import { AlertEditingService } from './alertEditing.service';
+import { AlertQueryService } from './alertQuery.service';
+import { AlertSyncService } from './alertSync.service';
+import { AlertWriterService } from './alertWriter.service';
+import { AlertEntity } from './interfaces/alert.entity';
+
+@Module({
+    imports: [PushModule, TypeOrmModule.forFeature([AlertEntity])],
+    controllers: [AlertEditingController],
+    providers: [AlertEditingService, AlertQueryService, AlertSyncService, AlertWriterService],
+    exports: [AlertSyncService],
+})
 export class AlertModule {}

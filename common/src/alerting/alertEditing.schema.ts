@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { ALERT_LEVELS, ALERT_TYPES, type StoredAlert } from '../content/alert.schema';
+import { ALERT_LEVELS, ALERT_TYPES, storedAlertSchema } from '../content/alert.schema';
 import { countryCodeSchema, dateTimeSchema } from '../fields';
 import { localizedTextSchema } from '../language';
-import type { AlertFeedName } from './feed.schema';
+import { alertFeedNameSchema } from './feed.schema';
 
 export const MAX_ALERT_TITLE_LENGTH = 120;
 
@@ -32,49 +32,56 @@ export const alertDraftSchema = z
     });
 export type AlertDraft = z.infer<typeof alertDraftSchema>;
 
-/** The client generates `id`, so that a repeated request publishes one alert. */
+/** `POST /staff/alerts`. The client generates `id`, so a repeated request publishes one alert. */
 export const publishAlertRequestSchema = z.object({ id: z.uuid(), draft: alertDraftSchema });
 export type PublishAlertRequest = z.infer<typeof publishAlertRequestSchema>;
 
-/** `version` is the version that the editor saw; any other current version answers 409. */
+/** `POST /staff/alerts/{id}/withdrawal`. It answers 409 unless `version` is the current one. */
 export const withdrawAlertRequestSchema = z.object({ version: z.number().int().positive() });
 export type WithdrawAlertRequest = z.infer<typeof withdrawAlertRequestSchema>;
 
+/** `PUT /staff/alerts/{id}`. It puts a withdrawn alert back in force. */
 export const updateAlertRequestSchema = withdrawAlertRequestSchema.extend({
     draft: alertDraftSchema,
 });
 export type UpdateAlertRequest = z.infer<typeof updateAlertRequestSchema>;
 
-export type AlertSource = AlertFeedName | 'editor';
-
-/** What became of an editor's change to an alert that a feed issued. */
-export type EditStatus = 'kept' | 'replaced';
-
 /** The progress of one notification to all of its recipients. */
-export interface DeliveryCounts {
-    version: number;
-    queuedAt: string;
-    recipientCount: number;
+export const deliveryCountsSchema = z.object({
+    version: z.int(),
+    queuedAt: dateTimeSchema,
+    recipientCount: z.int(),
     /** Accepted by APNs or FCM. */
-    sentCount: number;
-    failedCount: number;
+    sentCount: z.int(),
+    failedCount: z.int(),
     /** The app was uninstalled, or the device left the topic after the notification was queued. */
-    unregisteredCount: number;
+    unregisteredCount: z.int(),
     /** Not sent because the alert ended or a later notification superseded this one. */
-    cancelledCount: number;
-    pendingCount: number;
-}
+    cancelledCount: z.int(),
+    pendingCount: z.int(),
+});
+export type DeliveryCounts = z.infer<typeof deliveryCountsSchema>;
 
-/** An alert as the back office shows it. `deliveries` is ordered newest first. */
-export interface ManagedAlert extends StoredAlert {
-    source: AlertSource;
-    editStatus: EditStatus | null;
-    deliveries: DeliveryCounts[];
-}
+/** An alert as the back office shows it. */
+export const managedAlertSchema = storedAlertSchema.extend({
+    /** The feed that issued the alert; null if an editor did. */
+    feedName: alertFeedNameSchema.nullable(),
+    /** What became of an editor's change to a feed's alert; null if there was none. */
+    editStatus: z.enum(['kept', 'replaced']).nullable(),
+    /** Newest first. */
+    deliveries: z.array(deliveryCountsSchema),
+});
+export type ManagedAlert = z.infer<typeof managedAlertSchema>;
 
-export interface AlertAudience {
+/** The response of `GET /staff/alerts`. */
+export const managedAlertListSchema = z.object({ items: z.array(managedAlertSchema) });
+export type ManagedAlertList = z.infer<typeof managedAlertListSchema>;
+
+/** The response of `GET /staff/audience`. */
+export const audienceSchema = z.object({
     /** The number of registered devices subscribed to each topic. */
-    recipientCounts: Record<StoredAlert['type'], number>;
+    recipientCounts: z.record(z.enum(ALERT_TYPES), z.int()),
     /** The platforms for which the server has no push credentials. */
-    unconfiguredPlatforms: ('ios' | 'android')[];
-}
+    unconfiguredPlatforms: z.array(z.enum(['ios', 'android'])),
+});
+export type Audience = z.infer<typeof audienceSchema>;

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
+import { dateTimeSchema } from '../fields';
+
 export const FEED_NAMES = ['weather', 'travel-alerts', 'traffic', 'border'] as const;
 export const feedNameSchema = z.enum(FEED_NAMES);
 export type FeedName = z.infer<typeof feedNameSchema>;
-export type AlertFeedName = Exclude<FeedName, 'border'>;
+
+export const alertFeedNameSchema = feedNameSchema.exclude(['border']);
+export type AlertFeedName = z.infer<typeof alertFeedNameSchema>;
 
 export const FEED_POLL_INTERVAL_MINUTES: Record<FeedName, number> = {
     weather: 1,
@@ -12,16 +16,19 @@ export const FEED_POLL_INTERVAL_MINUTES: Record<FeedName, number> = {
     border: 2,
 };
 
-/** `overdue` means that no poll has run for three intervals. */
-export type FeedStatus = 'off' | 'waiting' | 'healthy' | 'failing' | 'overdue';
-
-export interface FeedHealth {
-    name: FeedName;
-    status: FeedStatus;
-    lastAttemptAt: string | null;
-    lastSuccessAt: string | null;
+export const feedHealthSchema = z.object({
+    name: feedNameSchema,
+    /** `overdue` means that no poll has run for three intervals. */
+    status: z.enum(['off', 'waiting', 'healthy', 'failing', 'overdue']),
+    lastAttemptAt: dateTimeSchema.nullable(),
+    lastSuccessAt: dateTimeSchema.nullable(),
     /** The number of warnings, alerts, messages or control points in the last good response. */
-    itemCount: number | null;
-    consecutiveFailureCount: number;
-    lastError: string | null;
-}
+    itemCount: z.int().nullable(),
+    consecutiveFailureCount: z.int(),
+    lastError: z.string().nullable(),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+/** The response of `GET /staff/feeds`. */
+export const feedHealthListSchema = z.object({ items: z.array(feedHealthSchema) });
+export type FeedHealthList = z.infer<typeof feedHealthListSchema>;

@@ -1,3 +1,4 @@
 export * from './alertEditing.schema';
 export * from './feed.schema';
 export * from './notification';
+export * from './travelLevels';
