@@ -6,6 +6,9 @@ import { defineItem, text, type ServedItem } from './defineItem';
 export const AMENITY_TYPES = ['toilet', 'water', 'campsite'] as const;
 export type AmenityType = (typeof AMENITY_TYPES)[number];
 
+/** An amenity within this distance of a trail's path is one of the trail's facilities. */
+export const AMENITY_RADIUS_M = 200;
+
 export const CYCLE_ROUTE_KINDS = ['cycle', 'mtb'] as const;
 export type CycleRouteKind = (typeof CYCLE_ROUTE_KINDS)[number];
 
