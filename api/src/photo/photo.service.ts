@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+
+import { Injectable, NotFoundException, UnprocessableEntityException } from '@nestjs/common';
+import type { UploadedPhoto } from '@waypost/common';
+import sharp from 'sharp';
+import { DataSource } from 'typeorm';
+
+import { AuditService, type Actor } from '../audit/audit.service';
+import { Clock } from '../gateway/clock';
+import { PhotoEntity } from './interfaces/photo.entity';
+
+const MAX_INPUT_PIXEL_COUNT = 100_000_000;
+const MAX_SIDE_PIXELS = 1600;
+const JPEG_QUALITY = 82;
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+/** sharp writes no metadata unless asked, so the camera's GPS position is dropped. */
+async function encodeJpeg(content: Uint8Array): Promise<Buffer> {
+    const image = sharp(content, { limitInputPixels: MAX_INPUT_PIXEL_COUNT });
+    const { format } = await image.metadata();
+    if (!ACCEPTED_FORMATS.includes(format)) {
+        throw new Error(`format must be ${ACCEPTED_FORMATS.join(', ')}, received ${format}`);
+    }
+    return image
+        .autoOrient()
+        .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: JPEG_QUALITY, progressive: true })
+        .toBuffer();
+}
+
+@Injectable()
+export class PhotoService {
+    constructor(
+        private readonly dataSource: DataSource,
+        private readonly auditService: AuditService,
+        private readonly clock: Clock,
+    ) {}
+
+    async savePhoto(actor: Actor, content: Uint8Array): Promise<UploadedPhoto> {
+        const jpeg = await encodeJpeg(content).catch((cause: unknown) => {
+            throw new UnprocessableEntityException(
+                `The file must be a complete JPEG, PNG or WebP picture of at most ${MAX_INPUT_PIXEL_COUNT / 1e6} megapixels`,
+                { cause },
+            );
+        });
+        const id = createHash('sha256').update(jpeg).digest('hex');
+        await this.dataSource.transaction(async (manager) => {
+            await manager.upsert(PhotoEntity, { id, jpeg, uploadedAt: this.clock.getNow() }, [
+                'id',
+            ]);
+            await this.auditService.recordEvent(
+                { actor, action: 'content.uploadPhoto', target: id },
+                manager,
+            );
+        });
+        return { photoUrl: `/photos/${id}.jpg` };
+    }
+
+    async getJpeg(id: string): Promise<Buffer> {
+        const photo = await this.dataSource.manager.findOneBy(PhotoEntity, { id });
+        if (!photo) {
+            throw new NotFoundException(`No photo has the id "${id}"`);
+        }
+        return photo.jpeg;
+    }
+}
