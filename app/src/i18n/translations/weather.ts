@@ -2,6 +2,7 @@ import { defineTranslations } from '../defineTranslations';
 
 export const weather = defineTranslations({
     title: ['Weather', '天氣', '天气'],
+    openHint: ['Opens the warnings and the forecast', '開啟天氣警告及預報', '开启天气警告及预报'],
     loading: ['Loading the weather', '正在載入天氣', '正在加载天气'],
     unavailable: ['Weather is not available', '未能取得天氣', '未能取得天气'],
     unavailableHint: [
@@ -31,8 +32,8 @@ export const weather = defineTranslations({
     ],
     moreWarnings: ['{{value}} more', '另有 {{value}} 項', '另有 {{value}} 项'],
     issuedAt: ['Issued {{time}}', '{{time}} 發出', '{{time}} 发出'],
-    statement: ['The Observatory’s statement', '天文台公告', '天文台公告'],
-    readGuide: ['Read the safety guide', '閱讀安全指南', '阅读安全指南'],
+    statement: ['Full statement', '天文台公告', '天文台公告'],
+    readGuide: ['Safety guide', '安全指南', '安全指南'],
     forecast: ['Nine-day forecast', '九天天氣預報', '九天天气预报'],
     noForecast: [
         'No forecast is available. Pull down to try again.',

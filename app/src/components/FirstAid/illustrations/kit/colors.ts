@@ -1,7 +1,7 @@
 /** Mid tones with a dark outline, which read on the light and the dark panel alike. */
 export const COLORS = {
     outline: '#1C2E35',
-    hair: '#33292A',
+    hair: '#55403A',
     shoe: '#F4F7F6',
     cloth: '#FFFFFF',
     blood: '#C62839',
@@ -18,5 +18,5 @@ export interface Outfit {
     trousers: string;
 }
 
-export const RESCUER: Outfit = { skin: '#E2A87F', shirt: '#2FA58F', trousers: '#3D6678' };
+export const RESCUER: Outfit = { skin: '#E2A87F', shirt: '#2FA58F', trousers: '#4C83A0' };
 export const CASUALTY: Outfit = { skin: '#F8D5B8', shirt: '#F5B83D', trousers: '#8C9BB0' };
