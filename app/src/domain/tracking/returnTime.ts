@@ -1,0 +1,11 @@
+import { MINUTE_MS } from '../time';
+
+export const RETURN_TIME_STEP_MS = 15 * MINUTE_MS;
+
+/** Rounds `timeMs` to a quarter hour after `nowMs`, and not after `latestMs` if there is one. */
+export function clampReturnTimeMs(timeMs: number, nowMs: number, latestMs: number): number {
+    const firstStep = Math.floor(nowMs / RETURN_TIME_STEP_MS) + 1;
+    const lastStep = Math.floor(latestMs / RETURN_TIME_STEP_MS);
+    const step = Math.round(timeMs / RETURN_TIME_STEP_MS);
+    return Math.max(firstStep, Math.min(step, lastStep)) * RETURN_TIME_STEP_MS;
+}
