@@ -29,3 +29,8 @@ export function formatDistance(distanceM: number): string {
 export function formatCoordinate({ lat, lng }: Coordinate): string {
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** Rounded up to a whole number. */
+export function formatMegabytes(byteCount: number): string {
+    return `${Math.ceil(byteCount / 2 ** 20)} MB`;
+}

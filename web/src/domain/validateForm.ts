@@ -6,6 +6,7 @@ import { capitalizeText, formatCount } from './formatText';
 export type FieldErrors = Record<string, string>;
 
 const REQUIRED_MESSAGE = 'Fill in this field';
+const TYPE_MESSAGES: FieldErrors = { int: 'Enter a whole number', number: 'Enter a number' };
 
 function describeMinimum({ origin, minimum, inclusive }: z.core.$ZodIssueTooSmall): string {
     if (origin === 'string') {
@@ -38,7 +39,7 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
         case 'too_big':
             return describeMaximum(issue as z.core.$ZodIssueTooBig);
         case 'invalid_type':
-            return issue.expected === 'int' ? 'Enter a whole number' : 'Check this value';
+            return TYPE_MESSAGES[issue.expected] ?? 'Check this value';
         case 'invalid_format':
             return issue.format === 'email' ? 'Enter an email address' : 'Check the format';
         default:

@@ -30,6 +30,12 @@ const ACTION_NAMES: Record<string, string> = {
     'account.create': 'Created an account',
     'account.update': 'Changed an account',
     'account.resetCredentials': 'Reset sign-in details',
+    'content.create': 'Added an item',
+    'content.update': 'Changed an item',
+    'content.remove': 'Removed an item',
+    'content.import': 'Imported files',
+    'content.reportMinutes': 'Reported border waits',
+    'content.updateAttribution': 'Changed a credit',
 };
 
 export const ACTION_FILTERS = [

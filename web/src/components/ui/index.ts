@@ -1,3 +1,4 @@
+export * from './ActionBar';
 export * from './Brand';
 export * from './confirmAction';
 export * from './CopyIconButton';

@@ -274,3 +274,17 @@ a.row {
     align-items: start;
     gap: 16px;
 }
+
+.actionBar {
+    position: sticky;
+    bottom: 8px;
+    z-index: 2;
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 10px;
+    padding: 10px 12px 10px 16px;
+    border: 1px solid var(--wp-divider);
+    border-radius: 12px;
+    background: var(--wp-card);
+    box-shadow: 0 4px 24px rgb(0 0 0 / 14%);
+}
