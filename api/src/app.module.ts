@@ -10,7 +10,9 @@ import { FeedModule } from './feed/feed.module';
 import { HealthModule } from './health/health.module';
 import { ProblemFilter } from './http/problem.filter';
 import { ValidationPipe } from './http/validation.pipe';
+import { ImportModule } from './import/import.module';
 import { OfficeModule } from './office/office.module';
+import { PhotoModule } from './photo/photo.module';
 import { PushModule } from './push/push.module';
 import { RedemptionModule } from './redemption/redemption.module';
 import { RescueModule } from './rescue/rescue.module';
@@ -27,7 +29,9 @@ import { WeatherModule } from './weather/weather.module';
         ContentModule,
         FeedModule,
         HealthModule,
+        ImportModule,
         OfficeModule,
+        PhotoModule,
         PushModule,
         RedemptionModule,
         RescueModule,

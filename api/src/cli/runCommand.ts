@@ -15,7 +15,7 @@ export async function runCommand(
     );
     const context = await NestFactory.createApplicationContext(
         { ...coreModule, imports: [...(coreModule.imports ?? []), ...modules] },
-        { logger: ['warn'], abortOnError: false },
+        { logger: false, abortOnError: false },
     );
     try {
         await command(context);
