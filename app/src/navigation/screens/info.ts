@@ -1,6 +1,7 @@
 import { FirstAidScreen } from '../../components/FirstAid/FirstAidScreen';
 import { FirstAidTopicScreen } from '../../components/FirstAid/FirstAidTopicScreen';
 import { HelplinesScreen } from '../../components/Helplines/HelplinesScreen';
+import { NearbyHelpScreen } from '../../components/NearbyHelp/NearbyHelpScreen';
 import { SafetyGuideScreen } from '../../components/SafetyGuides/SafetyGuideScreen';
 import { SafetyGuidesScreen } from '../../components/SafetyGuides/SafetyGuidesScreen';
 import { WeatherScreen } from '../../components/Weather/WeatherScreen';
@@ -20,6 +21,7 @@ export const infoScreens: FeatureScreens<InfoParamList> = {
     inTabs: {
         FirstAid: FirstAidScreen,
         Helplines: HelplinesScreen,
+        NearbyHelp: NearbyHelpScreen,
         SafetyGuide: SafetyGuideScreen,
         SafetyGuides: SafetyGuidesScreen,
         Weather: WeatherScreen,
