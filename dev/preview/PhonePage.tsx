@@ -11,7 +11,7 @@ import { useObservable } from './useObservable';
 function startPhone(): PreviewPhone {
     const parameters = new URLSearchParams(location.search);
     const phone = new PreviewPhone(
-        parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
+        parameters.get('api') ?? `http://localhost:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`,
     );
     window.waypost = phone;
     if (!parameters.has('manual')) {

@@ -1,25 +1,21 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import fastifyStatic from '@fastify/static';
 import { fastify } from 'fastify';
 
-export const DEV_DIRECTORY = path.resolve(__dirname, '..');
-const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'output/preview');
+import { DEV_DIRECTORY, OUTPUT_DIRECTORY, runExpo } from '../runExpo';
 
-/** Expo's commands then need no account and contact no Expo server. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
 
 export async function buildPreview(): Promise<void> {
-    await promisify(execFile)(
-        'npx',
-        ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
-        {
-            cwd: DEV_DIRECTORY,
-            env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
-        },
-    );
+    await runExpo(DEV_DIRECTORY, [
+        'export',
+        '--platform',
+        'web',
+        '--no-minify',
+        '--output-dir',
+        PREVIEW_DIRECTORY,
+    ]);
 }
 
 export interface PreviewServer {

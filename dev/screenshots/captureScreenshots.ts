@@ -7,15 +7,17 @@ import { z } from 'zod';
 import { createTemporaryDatabase } from '../api/database';
 import { startDevelopmentApi } from '../api/startDevelopmentApi';
 import { launchChromium } from '../browser/launchChromium';
-import { buildPreview, DEV_DIRECTORY, servePreview } from '../preview/servePreview';
+import { buildPreview, servePreview } from '../preview/servePreview';
+import { OUTPUT_DIRECTORY } from '../runExpo';
+import { captureBackOffice } from './backOffice';
 import { capturePhone } from './capturePhone';
 import { VARIANTS } from './variants';
 
-const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, 'output/screenshots');
+const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 const VARIANT_NAMES = Object.keys(VARIANTS) as (keyof typeof VARIANTS)[];
 
-const USAGE = `Writes every screen and state to ${OUTPUT_DIRECTORY}/<variant>/, with contact sheets.
-  --scenes a,b    only scenes whose <feature>-<name> starts with a or b
+const USAGE = `Writes every screen and state to ${SCREENSHOT_DIRECTORY}/<variant>/, with contact sheets.
+  --scenes a,b    only scenes whose <feature>-<name> starts with a or b; office for the back office
   --variants a,b  any of ${VARIANT_NAMES.join(', ')}
   --height N      a window N points high, to see a long screen whole
   --skip-build    reuse the last build of the preview`;
@@ -53,14 +55,21 @@ async function captureScreenshots(): Promise<void> {
                             height: Number(options.height ?? viewport.height),
                         },
                     },
-                    outputDirectory: path.join(OUTPUT_DIRECTORY, variantName),
+                    outputDirectory: path.join(SCREENSHOT_DIRECTORY, variantName),
                     prefixes: options.scenes.split(','),
                 });
             }),
         );
+        for (const scenePrefix of options.scenes.split(',')) {
+            await captureBackOffice({
+                browser,
+                scenePrefix,
+                outputDirectory: path.join(SCREENSHOT_DIRECTORY, 'office'),
+            });
+        }
         const errors = errorLists.flat();
         errors.forEach((error) => console.error(error));
-        console.log(`Screenshots are in ${OUTPUT_DIRECTORY}; ${errors.length} errors.`);
+        console.log(`Screenshots are in ${SCREENSHOT_DIRECTORY}; ${errors.length} errors.`);
         process.exitCode = errors.length === 0 ? 0 : 1;
     } finally {
         await Promise.all([browser.close(), preview.stop(), api.stop()]);

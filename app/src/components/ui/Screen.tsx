@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+    createContext,
+    useContext,
+    type PropsWithChildren,
+    type ReactElement,
+    type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +29,8 @@ export function useBottomInset(): number {
     return isInTabs ? PAGE_MARGIN : Math.max(insets.bottom, PAGE_MARGIN);
 }
 
+const IsTabHomeContext = createContext(false);
+
 interface HeaderProps {
     title: string;
     /** Controls at the right of the title. */
@@ -35,8 +43,7 @@ function Header({ title, headerActions }: HeaderProps): ReactElement {
     const styles = useScreenStyles();
     const layout = useLayoutStyles();
     const navigation = useNavigation();
-    const { key: routeKey } = useRoute();
-    const isTabHome = useNavigationState((state) => state.routes[0]?.key === routeKey);
+    const isTabHome = useContext(IsTabHomeContext);
     return (
         <View style={isTabHome ? styles.homeHeader : styles.header}>
             {!isTabHome && (
@@ -80,30 +87,34 @@ export function Screen({
     const insets = useSafeAreaInsets();
     const bottomInset = useBottomInset();
     const refreshControl = useRefreshControl(onRefresh);
+    const { key: routeKey } = useRoute();
+    const isTabHome = useNavigationState((state) => state.routes[0]?.key === routeKey);
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            style={[styles.screen, { paddingTop: insets.top }]}
-        >
-            <Header {...headerProps} />
-            {isScrollable ? (
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    refreshControl={refreshControl}
-                    contentContainerStyle={[
-                        styles.content,
-                        { paddingBottom: footer ? PAGE_MARGIN : bottomInset },
-                    ]}
-                >
-                    {children}
-                </ScrollView>
-            ) : (
-                <View style={[styles.content, layout.fill]}>{children}</View>
-            )}
-            {footer ? (
-                <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
-            ) : null}
-        </KeyboardAvoidingView>
+        <IsTabHomeContext value={isTabHome}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.screen, { paddingTop: insets.top }]}
+            >
+                <Header {...headerProps} />
+                {isScrollable ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        refreshControl={refreshControl}
+                        contentContainerStyle={[
+                            styles.content,
+                            { paddingBottom: footer ? PAGE_MARGIN : bottomInset },
+                        ]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.content, layout.fill]}>{children}</View>
+                )}
+                {footer ? (
+                    <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+                ) : null}
+            </KeyboardAvoidingView>
+        </IsTabHomeContext>
     );
 }
 
@@ -115,10 +126,15 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
     const styles = useScreenStyles();
     const controlStyles = useControlStyles();
+    const isTabHome = useContext(IsTabHomeContext);
     const layout = useLayoutStyles();
     return (
         <View style={styles.sectionHeader}>
-            <AppText variant="section" role="heading" style={layout.fill}>
+            <AppText
+                variant={isTabHome ? 'section' : 'cardTitle'}
+                role="heading"
+                style={layout.fill}
+            >
                 {title}
             </AppText>
             {action && <TextButton {...action} style={controlStyles.sectionAction} />}

@@ -40,7 +40,12 @@ export const useScreenStyles = createStyles(({ colors }) => ({
         paddingRight: SPACING.sm,
         paddingVertical: SPACING.xs,
     },
-    sectionHeader: { flexDirection: 'row', alignItems: 'center', minHeight: 36 },
+    sectionHeader: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: 36,
+        marginBottom: -SPACING.xs,
+    },
     listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
     listSeparator: { height: SPACING.sm },
     sheetBackground: { backgroundColor: colors.page, borderRadius: RADIUS.sheet },
@@ -115,8 +120,13 @@ export const useCardStyles = createStyles(({ colors, isLargeText }) => ({
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.xl,
     },
+    emptyStateIllustration: {
+        marginBottom: SPACING.sm,
+        borderRadius: RADIUS.pill,
+        overflow: 'hidden',
+    },
     emptyStateIcon: { position: 'absolute', top: 26, alignSelf: 'center' },
-    emptyStateAction: { marginTop: SPACING.sm },
+    emptyStateAction: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
     skeletonTile: {
         width: ICON_TILE_SIZE,
         height: ICON_TILE_SIZE,
