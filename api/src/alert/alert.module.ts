@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 
 import { PushModule } from '../push/push.module';
+import { AlertController } from './alert.controller';
 import { AlertEditingController } from './alertEditing.controller';
 import { AlertEditingService } from './alertEditing.service';
 import { AlertQueryService } from './alertQuery.service';
@@ -11,7 +12,7 @@ import { AlertEntity } from './interfaces/alert.entity';
 
 @Module({
     imports: [PushModule, TypeOrmModule.forFeature([AlertEntity])],
-    controllers: [AlertEditingController],
+    controllers: [AlertController, AlertEditingController],
     providers: [AlertEditingService, AlertQueryService, AlertSyncService, AlertWriterService],
     exports: [AlertSyncService],
 })

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { WeatherController } from './weather.controller';
+import { WeatherService } from './weather.service';
+
+@Module({
+    controllers: [WeatherController],
+    providers: [WeatherService],
+    exports: [WeatherService],
+})
 export class WeatherModule {}

@@ -1,0 +1,47 @@
+import { Controller, Get, Query, Req, Res } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { Public } from '../auth/access.decorators';
+import { ResponseCache } from '../content/responseCache';
+import { ChangeNotifier } from '../database/changeNotifier';
+import { Clock } from '../gateway/clock';
+import { AlertQueryService } from './alertQuery.service';
+import { ALERTS_TOPIC } from './alertWriter.service';
+import { AlertsQueryDto, AlertsResponseDto } from './interfaces/alert.dto';
+
+/** Alerts leave the history without a write, so the cache is also rebuilt this often. */
+const HISTORY_REFRESH_MS = 60 * 60 * 1000;
+
+@Controller('alerts')
+@Public()
+export class AlertController {
+    private readonly cache = new ResponseCache(() => this.loadRevision());
+
+    constructor(
+        private readonly alertQuery: AlertQueryService,
+        private readonly clock: Clock,
+        changeNotifier: ChangeNotifier,
+    ) {
+        changeNotifier.subscribe(ALERTS_TOPIC, () => this.cache.expire());
+    }
+
+    /** Clients send the few most recent cursors as `since`, so those responses are cached too. */
+    @Get()
+    @ApiOkResponse({ type: AlertsResponseDto })
+    listAlerts(
+        @Query() { since, lang }: AlertsQueryDto,
+        @Req() request: FastifyRequest,
+        @Res() reply: FastifyReply,
+    ): Promise<void> {
+        return this.cache.send(request, reply, `${lang} ${since ?? ''}`, () =>
+            this.alertQuery.getAlertsResponse(since ? new Date(since) : null, lang),
+        );
+    }
+
+    private async loadRevision(): Promise<string> {
+        const cursor = await this.alertQuery.getCursor();
+        const period = Math.floor(this.clock.getNow().getTime() / HISTORY_REFRESH_MS);
+        return `${cursor.getTime()} ${period}`;
+    }
+}
