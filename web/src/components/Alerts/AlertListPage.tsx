@@ -1,0 +1,126 @@
+import { Button, Chip, Group, NativeSelect, Pagination, TextInput } from '@mantine/core';
+import { mdiBellCheckOutline, mdiMagnify, mdiPlus } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
+import { ALERT_TYPES, type ManagedAlert } from '@waypost/common';
+import { useState, type ReactElement } from 'react';
+import { Link } from 'react-router';
+
+import { alertListQuery } from '../../api/alerts.api';
+import { filterAlerts, type AlertFilter } from '../../domain/alerts/describeAlert';
+import { MINUTE_MS } from '../../domain/formatTime';
+import { EmptyState, Icon, PageHeader, QueryView, RowList, useNow } from '../ui';
+import { AlertRow } from './AlertRow';
+import { ALERT_TYPE_STYLES } from './alertTypes';
+import classes from './style.module.css';
+
+const PAGE_SIZE = 50;
+const STATUS_LABELS = { active: 'In force', ended: 'Ended' };
+const TYPE_OPTIONS = [
+    { value: 'all', label: 'All types' },
+    ...ALERT_TYPES.map((type) => ({ value: type, label: ALERT_TYPE_STYLES[type].name })),
+];
+
+function NoAlerts({ filter }: { filter: AlertFilter }): ReactElement {
+    if (filter.query !== '' || filter.type !== 'all') {
+        return (
+            <EmptyState icon={mdiMagnify} title="No alerts match">
+                Try another word or another type.
+            </EmptyState>
+        );
+    }
+    return filter.status === 'active' ? (
+        <EmptyState icon={mdiBellCheckOutline} title="No alerts in force">
+            Choose New alert to publish one.
+        </EmptyState>
+    ) : (
+        <EmptyState icon={mdiBellCheckOutline} title="No ended alerts">
+            Withdrawn and expired alerts are listed here for up to 30 days.
+        </EmptyState>
+    );
+}
+
+function AlertList({ alerts }: { alerts: ManagedAlert[] }): ReactElement {
+    const nowMs = useNow(MINUTE_MS);
+    const [filter, setFilter] = useState<AlertFilter>({ status: 'active', type: 'all', query: '' });
+    const [requestedPage, setRequestedPage] = useState(1);
+    const matches = filterAlerts(alerts, filter, nowMs);
+    const pageCount = Math.ceil(matches.length / PAGE_SIZE);
+    const page = Math.min(requestedPage, pageCount);
+
+    function changeFilter(change: Partial<AlertFilter>): void {
+        setFilter({ ...filter, ...change });
+        setRequestedPage(1);
+    }
+
+    return (
+        <>
+            <div className={classes.filters}>
+                <Group gap="xs" role="radiogroup" aria-label="Status">
+                    {(['active', 'ended'] as const).map((status) => (
+                        <Chip
+                            key={status}
+                            type="radio"
+                            name="status"
+                            checked={filter.status === status}
+                            onChange={() => changeFilter({ status })}
+                        >
+                            {STATUS_LABELS[status]} (
+                            {filterAlerts(alerts, { ...filter, status }, nowMs).length})
+                        </Chip>
+                    ))}
+                </Group>
+                <TextInput
+                    className={classes.search}
+                    type="search"
+                    aria-label="Search alerts"
+                    placeholder="Search alerts"
+                    leftSection={<Icon path={mdiMagnify} />}
+                    value={filter.query}
+                    onChange={(event) => changeFilter({ query: event.target.value })}
+                />
+                <NativeSelect
+                    aria-label="Type"
+                    data={TYPE_OPTIONS}
+                    value={filter.type}
+                    onChange={(event) =>
+                        changeFilter({ type: event.target.value as AlertFilter['type'] })
+                    }
+                />
+            </div>
+            {matches.length === 0 ? (
+                <NoAlerts filter={filter} />
+            ) : (
+                <RowList label="Alerts">
+                    {matches.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map((alert) => (
+                        <AlertRow key={alert.id} alert={alert} nowMs={nowMs} />
+                    ))}
+                </RowList>
+            )}
+            <Pagination
+                hideWithOnePage
+                withControls={false}
+                total={pageCount}
+                value={page}
+                onChange={setRequestedPage}
+            />
+        </>
+    );
+}
+
+export function AlertListPage(): ReactElement {
+    const query = useQuery(alertListQuery);
+    return (
+        <>
+            <PageHeader
+                title="Alerts"
+                description="What phones show now, from editors and from the official feeds."
+                actions={
+                    <Button component={Link} to="/alerts/new" leftSection={<Icon path={mdiPlus} />}>
+                        New alert
+                    </Button>
+                }
+            />
+            <QueryView query={query}>{({ items }) => <AlertList alerts={items} />}</QueryView>
+        </>
+    );
+}
