@@ -26,7 +26,7 @@ export const LIGHT_PALETTE = {
     warningText: '#7A4E00',
     warningTile: '#FDEFCF',
     dangerText: '#B3202F',
-    dangerTile: '#FBE3E5',
+    dangerTile: '#FDE9EB',
     sea: '#BFDDE6',
     land: '#EEF0E2',
     contour: '#5C9A68',

@@ -12,7 +12,7 @@ export interface FakeViewGateways {
 export function createFakeViewGateways(environment: FakeEnvironment): FakeViewGateways {
     return {
         camera: new FakeCameraGateway(environment),
-        map: new FakeMapGateway(environment),
+        map: new FakeMapGateway(),
         viewCapture: new FakeViewCaptureGateway(environment),
     };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../ui';
+import { CacheSettings } from './CacheSettings';
 import { DisplaySettings } from './DisplaySettings';
 import { NotificationSettings } from './NotificationSettings';
 
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
         <Screen title={t('title')}>
             <NotificationSettings />
             <DisplaySettings />
+            <CacheSettings />
         </Screen>
     );
 }

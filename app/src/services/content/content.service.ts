@@ -115,8 +115,10 @@ export class ContentService {
         return sizesBytes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes, 0);
     }
 
+    /** Downloads the lists again afterwards, so that no open screen is left empty. */
     async clearCache(): Promise<void> {
         await Promise.all(this.listResources().map((resource) => resource.clear()));
+        void this.refreshAll();
     }
 
     private listResources(): ContentService['resources'] {
