@@ -21,6 +21,13 @@ function formatPreview(preview: ImportPreview): string[] {
     ];
 }
 
-export function formatImportReport({ previews }: DirectoryImportResult): string {
-    return previews.flatMap(formatPreview).join('\n');
+export function formatImportReport({ previews, alerts }: DirectoryImportResult): string {
+    const lines = previews.flatMap(formatPreview);
+    if (alerts) {
+        const { addedIds, changedIds, withdrawnIds } = alerts;
+        lines.push(
+            `alerts: ${addedIds.length} added, ${changedIds.length} changed, ${withdrawnIds.length} withdrawn`,
+        );
+    }
+    return lines.join('\n');
 }

@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 
+import { AlertModule } from '../alert/alert.module';
 import { ContentModule } from '../content/content.module';
 import { DirectoryImportService } from './directoryImport.service';
 import { ImportController } from './import.controller';
 import { ImportService } from './import.service';
 
 @Module({
-    imports: [ContentModule],
+    imports: [AlertModule, ContentModule],
     controllers: [ImportController],
     providers: [DirectoryImportService, ImportService],
 })

@@ -20,7 +20,7 @@ function compactGeometry(geometry: TerrainGeometry): TerrainGeometry {
 }
 
 export const terrainAdapter: CollectionAdapter = {
-    defaultAttribution: '© OpenStreetMap contributors, ODbL; Lands Department',
+    defaultAttribution: '© OpenStreetMap contributors (ODbL), Lands Department',
     adaptInput: (input, { geometry }) => {
         if (geometry?.type !== 'MultiPolygon' || !Array.isArray(geometry.coordinates)) {
             return [input];
