@@ -12,6 +12,10 @@ export class FakeDisk {
     /** Called before each change, so that a test can kill the process there. */
     onBeforeWrite: (() => void) | null = null;
 
+    setFull(isFull: boolean): void {
+        this.isFull = isFull;
+    }
+
     assertReadable(): void {
         if (this.isUnreadable) {
             throw new Error('storage is unavailable before the first unlock');

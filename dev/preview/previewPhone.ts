@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import type { Coordinate } from '@waypost/common';
+import { calculateLineLengthM, type Coordinate } from '@waypost/common';
 import type { ComponentProps } from 'react';
 
 import type { App } from '../../app/App';
@@ -20,6 +20,7 @@ declare global {
 }
 
 const TICK_INTERVAL_MS = 40;
+const STEP_LENGTH_M = 0.75;
 
 /** A stand-in phone whose clock follows real time and whose requests reach the real API. */
 export class PreviewPhone extends FakePhone {
@@ -85,6 +86,7 @@ export class PreviewPhone extends FakePhone {
     /** Reports `fixes` with their own spacing in time, starting now. */
     startReplay(fixes: readonly Fix[]): void {
         const shiftMs = this.environment.clock.getTimeMs() - (fixes[0]?.t ?? 0);
+        this.position = null;
         this.pendingFixes = fixes.map((fix) => ({ ...fix, t: fix.t + shiftMs }));
     }
 
@@ -107,6 +109,8 @@ export class PreviewPhone extends FakePhone {
         const lastDueFix = dueFixes.at(-1);
         if (lastDueFix) {
             this.pendingFixes = this.pendingFixes.slice(dueFixes.length);
+            const distanceM = calculateLineLengthM([this.position ?? lastDueFix, ...dueFixes]);
+            this.gateways.pedometer.addSteps(Math.round(distanceM / STEP_LENGTH_M));
             this.position = { lat: lastDueFix.lat, lng: lastDueFix.lng };
             void this.gateways.location.emitFixes(dueFixes);
         } else if (

@@ -7,11 +7,18 @@ import {
     type AlertType,
 } from '@waypost/common';
 
+import { DAY_MS } from './time';
+
 /** When the alert was withdrawn or expires; Infinity when it has no end. */
 export function getAlertEndMs({ withdrawnAt, expiresAt }: Alert): number {
     return Math.min(
         ...[withdrawnAt, expiresAt].map((time) => (time ? Date.parse(time) : Infinity)),
     );
+}
+
+/** Traffic news ends many times a day, so its history is short. */
+function getHistoryMs({ type }: Alert): number {
+    return type === 'traffic' ? DAY_MS : ALERT_HISTORY_MS;
 }
 
 /**
@@ -34,10 +41,11 @@ export function mergeAlerts(
         );
     }
     const updatedAt = isOutdated ? cached.updatedAt : response.updatedAt;
-    const historyStartMs = Date.parse(updatedAt) - ALERT_HISTORY_MS;
     return {
         updatedAt,
-        items: [...mergedById.values()].filter((alert) => getAlertEndMs(alert) > historyStartMs),
+        items: [...mergedById.values()].filter(
+            (alert) => getAlertEndMs(alert) + getHistoryMs(alert) > Date.parse(updatedAt),
+        ),
     };
 }
 

@@ -7,7 +7,7 @@ const NETWORK_MODES: NetworkMode[] = ['online', 'offline', 'stalled', 'captivePo
 const BATTERY_PERCENTS = [82, 20, 10, 3];
 
 export function DeviceControls({ phone }: ControlsProps): ReactElement {
-    const { lifecycle, network } = phone.environment;
+    const { disk, lifecycle, network } = phone.environment;
     const { battery, notifications } = phone.gateways;
     const { percent, isSaverOn } = battery.status.get();
     return (
@@ -34,6 +34,11 @@ export function DeviceControls({ phone }: ControlsProps): ReactElement {
                 label="Screen locked"
                 isChecked={!lifecycle.isInForeground()}
                 onChange={(isLocked) => lifecycle.setForeground(!isLocked)}
+            />
+            <Checkbox
+                label="Disk full"
+                isChecked={disk.isFull}
+                onChange={(isFull) => disk.setFull(isFull)}
             />
             <div className="row">
                 <button onClick={() => void phone.restart()}>Kill and relaunch</button>

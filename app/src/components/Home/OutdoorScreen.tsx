@@ -1,8 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../ui';
+
+import { RecordCard } from '../Record/RecordCard';
+import { TrackingCard } from '../Tracking/TrackingCard';
+import { FeatureTile, ListRow, RowGroup, Screen, TileGrid } from '../ui';
 
 export function OutdoorScreen(): ReactElement {
-    const { t } = useTranslation();
-    return <Screen title={t('tab.Outdoor')}></Screen>;
+    const { t } = useTranslation(['home', 'common', 'journal']);
+    const navigation = useNavigation();
+    return (
+        <Screen title={t('common:tab.Outdoor')}>
+            <TrackingCard />
+            <TileGrid>
+                <FeatureTile
+                    icon="hiking"
+                    title={t('trails')}
+                    subtitle={t('trailsSummary')}
+                    onPress={() => navigation.navigate('TrailSearch')}
+                />
+                <FeatureTile
+                    icon="bike"
+                    title={t('cycling')}
+                    subtitle={t('cyclingSummary')}
+                    onPress={() => navigation.navigate('Cycling')}
+                />
+            </TileGrid>
+            <RecordCard />
+            <RowGroup>
+                <ListRow
+                    icon="notebook-outline"
+                    title={t('journal:title')}
+                    subtitle={t('journalSummary')}
+                    onPress={() => navigation.navigate('Journal')}
+                />
+            </RowGroup>
+        </Screen>
+    );
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from './Screen';
@@ -11,6 +11,7 @@ function Separator(): ReactElement {
 }
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+    ref?: Ref<FlashListRef<Item>>;
     /** Content that scrolls away above the items. */
     header?: ReactNode;
     onRefresh?: () => Promise<unknown>;

@@ -3,6 +3,11 @@ import { defineTranslations } from '../defineTranslations';
 export const alerts = defineTranslations({
     activeAlerts: ['Active alerts', '生效中的警示', '生效中的警示'],
     travelAlerts: ['Travel alerts', '外遊警示', '外游警示'],
+    travelAlertsSummary: [
+        'Check a destination before you go',
+        '出發前查看目的地',
+        '出发前查看目的地',
+    ],
     allAlerts: ['All alerts', '所有警示', '所有警示'],
     allAlertsSummary: [
         'Travel, weather, traffic and emergency',
