@@ -1,10 +1,6 @@
-import {
-    calculateDistanceM,
-    type Coordinate,
-    type Facility,
-    type FacilityType,
-    type NearestResult,
-} from '@waypost/common';
+import type { Coordinate, Facility, FacilityType, NearestResult } from '@waypost/common';
+
+import { sortByDistance } from './sortByDistance';
 
 /** Lists the facilities of `type`, the nearest to `origin` first. */
 export function sortFacilitiesByDistance(
@@ -12,8 +8,8 @@ export function sortFacilitiesByDistance(
     type: FacilityType,
     origin: Coordinate,
 ): NearestResult<Facility>[] {
-    return facilities
-        .filter((facility) => facility.type === type)
-        .map((facility) => ({ item: facility, distanceM: calculateDistanceM(origin, facility) }))
-        .sort((first, second) => first.distanceM - second.distanceM);
+    return sortByDistance(
+        origin,
+        facilities.filter((facility) => facility.type === type),
+    );
 }

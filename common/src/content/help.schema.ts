@@ -44,10 +44,12 @@ export const FIRST_AID_ILLUSTRATIONS = [
     'cprHands',
     'cprPosture',
     'openAirway',
+    'childCpr',
     'infantCpr',
     'backBlows',
     'abdominalThrusts',
     'infantBackBlows',
+    'infantChestThrusts',
     'recoveryArm',
     'recoveryCheek',
     'recoveryKnee',
@@ -56,6 +58,7 @@ export const FIRST_AID_ILLUSTRATIONS = [
     'tourniquet',
     'coolBurn',
     'supportLeg',
+    'legsRaised',
 ] as const;
 export type FirstAidIllustrationName = (typeof FIRST_AID_ILLUSTRATIONS)[number];
 

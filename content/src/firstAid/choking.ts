@@ -32,7 +32,7 @@ export const CHOKING = defineTopic({
         defineText(
             'Give 5 back blows\nLean them well forward and support their chest with one arm. Strike sharply between the shoulder blades with the heel of your hand.',
             '拍背 5 次\n讓他身體向前傾，一手承托胸部。用另一隻手的掌根，用力拍打兩邊肩胛骨之間。',
-            '拍背 5 次\n让他身体向前倾，一手承托胸部。用另一只手的掌根，用力拍打两边肩胛骨之间。',
+            '拍背 5 次\n让他身体向前倾，一手支撑胸部。用另一只手的掌根，用力拍打两边肩胛骨之间。',
         ),
         defineText(
             'Give 5 abdominal thrusts\nStand behind them. Put your fist just above the navel, hold it with your other hand, and pull sharply in and up. If they are pregnant, pull on the breastbone instead.',
@@ -111,7 +111,10 @@ export const INFANT_CHOKING = defineTopic({
         ),
         FINGER_SWEEP_CAUTION,
     ],
-    illustrations: [{ stepNumber: 1, name: 'infantBackBlows' }],
+    illustrations: [
+        { stepNumber: 1, name: 'infantBackBlows' },
+        { stepNumber: 3, name: 'infantChestThrusts' },
+    ],
     relatedTopicIds: ['child-cpr', 'choking'],
     sources: [SOURCES.ahaCpr2025, SOURCES.stJohnChoking],
 });

@@ -20,7 +20,7 @@ export const ADULT_CPR = defineTopic({
         defineText(
             'Check response and breathing\nIf it is safe to approach, shake their shoulders and shout. Watch for normal breathing for no more than 10 seconds. Occasional gasps are not normal breathing.',
             '檢查反應和呼吸\n確認環境安全，輕搖肩膀並大聲呼喚。用不多於 10 秒觀察有沒有正常呼吸。間中喘一口氣不算正常呼吸。',
-            '检查反应和呼吸\n确认环境安全，轻摇肩膀并大声呼唤。用不多于 10 秒观察有没有正常呼吸。间中喘一口气不算正常呼吸。',
+            '检查反应和呼吸\n确认环境安全，轻摇肩膀并大声呼唤。用不多于 10 秒观察有没有正常呼吸。偶尔喘一口气不算正常呼吸。',
         ),
         defineText(
             'Put your hands on the centre of the chest\nLay them on their back and kneel beside them. Use the heel of one hand, put the other on top and lock your fingers.',
@@ -40,12 +40,12 @@ export const ADULT_CPR = defineTopic({
         defineText(
             'Use an AED as soon as one arrives\nSend someone else to fetch it. Switch it on and do what it says. Nobody touches the person during a shock.',
             '自動心臟去顫器（AED）一到就使用\n請其他人去取。開機後跟隨語音指示。電擊時任何人都不可接觸患者。',
-            '自动心脏除颤器（AED）一到就使用\n请其他人去取。开机后跟随语音指示。电击时任何人都不可接触患者。',
+            '自动体外除颤器（AED）一到就使用\n请其他人去取。开机后跟随语音指示。电击时任何人都不可接触患者。',
         ),
         defineText(
             'Keep going\nContinue until help takes over or they breathe normally. If you have a helper, swap every 2 minutes.',
             '不要停\n繼續至救護員接手或患者回復正常呼吸。如有人幫忙，每 2 分鐘換人。',
-            '不要停\n继续至救护员接手或患者回复正常呼吸。如有人帮忙，每 2 分钟换人。',
+            '不要停\n继续至救护员接手或患者恢复正常呼吸。如有人帮忙，每 2 分钟换人。',
         ),
     ],
     cautions: [
@@ -77,7 +77,7 @@ export const CHILD_CPR = defineTopic({
     emergencyAdvice: defineText(
         'Have someone call 999 now. If you are alone, give 1 minute of CPR, then call on speaker.',
         '請人立即致電 999。如只有你一人，先做 1 分鐘心肺復甦法，再用擴音致電。',
-        '请人立即拨打 999。如只有你一人，先做 1 分钟心肺复苏法，再用免提拨打。',
+        '请人立即拨打 999。如只有你一人，先做 1 分钟心肺复苏法，再用免提打电话。',
     ),
     steps: [
         defineText(
@@ -98,7 +98,7 @@ export const CHILD_CPR = defineTopic({
         defineText(
             'Repeat 2 breaths and 30 pushes\nBreaths matter for children, because the cause is usually a breathing problem. Continue until help takes over or they breathe normally.',
             '重複吹氣 2 次、按壓 30 次\n兒童心跳停止多因呼吸問題，所以吹氣很重要。繼續至救護員接手或孩子回復正常呼吸。',
-            '重复吹气 2 次、按压 30 次\n儿童心跳停止多因呼吸问题，所以吹气很重要。继续至救护员接手或孩子回复正常呼吸。',
+            '重复吹气 2 次、按压 30 次\n儿童心跳停止多因呼吸问题，所以吹气很重要。继续至救护员接手或孩子恢复正常呼吸。',
         ),
         defineText(
             'Use an AED if someone brings one\nSwitch it on and do what it says.',
@@ -118,7 +118,10 @@ export const CHILD_CPR = defineTopic({
             '不要按压下巴下面的软组织，以免阻塞气道。',
         ),
     ],
-    illustrations: [{ stepNumber: 3, name: 'infantCpr' }],
+    illustrations: [
+        { stepNumber: 3, name: 'childCpr' },
+        { stepNumber: 3, name: 'infantCpr' },
+    ],
     hasMetronome: true,
     relatedTopicIds: ['infant-choking', 'choking', 'recovery-position'],
     sources: [SOURCES.stJohn, SOURCES.nhsInfantCpr, SOURCES.ahaCpr2025, SOURCES.nationalFirstAid],

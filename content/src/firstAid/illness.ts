@@ -10,7 +10,7 @@ export const CHEST_PAIN = defineTopic({
     summary: defineText(
         'Crushing pain that may spread to the jaw or arms',
         '胸口有壓迫痛，可能擴散至下顎或手臂',
-        '胸口有压迫痛，可能扩散至下颚或手臂',
+        '胸口有压迫痛，可能扩散至下颌或手臂',
     ),
     emergencyAdvice: defineText(
         'Call 999 now and say that you suspect a heart attack.',
@@ -21,7 +21,7 @@ export const CHEST_PAIN = defineTopic({
         defineText(
             'Sit them on the floor\nKnees bent, with the head and shoulders supported. They may be breathless, sweaty or dizzy.',
             '讓患者坐在地上\n屈起雙膝，承托頭部和肩膀。患者可能氣促、冒汗或頭暈。',
-            '让患者坐在地上\n屈起双膝，承托头部和肩膀。患者可能气促、冒汗或头晕。',
+            '让患者坐在地上\n屈起双膝，支撑头部和肩膀。患者可能气促、冒汗或头晕。',
         ),
         defineText(
             'Offer aspirin, if it is safe for them\nAn alert adult may slowly chew 162–325 mg, such as one 300 mg tablet.',
@@ -58,7 +58,7 @@ export const STROKE = defineTopic({
     emergencyAdvice: defineText(
         'Call 999 now if you see any one of these signs.',
         '出現任何一項徵狀，立即致電 999。',
-        '出现任何一项征状，立即拨打 999。',
+        '出现任何一项症状，立即拨打 999。',
     ),
     steps: [
         defineText(
@@ -112,7 +112,7 @@ export const ANAPHYLAXIS = defineTopic({
         defineText(
             'Use their adrenaline auto-injector now\nInject into the outer thigh, through clothing if needed. Follow the instructions on the device. If in doubt, use it.',
             '立即使用患者的腎上腺素注射器\n按注射器上的指示注射在大腿外側，必要時可隔着衣物。即使不肯定，也應使用。',
-            '立即使用患者的肾上腺素注射器\n按注射器上的指示注射在大腿外侧，必要时可隔着衣物。即使不肯定，也应使用。',
+            '立即使用患者的肾上腺素注射器\n按注射器上的指示注射在大腿外侧，必要时可隔着衣物。即使不确定，也应使用。',
         ),
         defineText(
             'Lay them flat with their legs raised\nProp them up if breathing is hard. If they are pregnant, lay them on their left side.',
@@ -133,6 +133,7 @@ export const ANAPHYLAXIS = defineTopic({
             '即使感觉好转，也不要让患者站立或走动。',
         ),
     ],
+    illustrations: [{ stepNumber: 2, name: 'legsRaised' }],
     relatedTopicIds: ['adult-cpr', 'child-cpr', 'recovery-position'],
     sources: [SOURCES.anaphylaxisUk],
 });

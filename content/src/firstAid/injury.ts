@@ -30,7 +30,7 @@ export const BLEEDING = defineTopic({
         defineText(
             'Arm or leg still bleeding? Use a tourniquet\nPut it 5–7 cm above the wound, not on a joint. Tighten until the bleeding stops, then secure it. It will hurt.',
             '手腳仍然流血？使用止血帶\n綁在傷口上方 5 至 7 厘米，避開關節。收緊至止血，然後固定。傷者會感到痛楚。',
-            '手脚仍然流血？使用止血带\n绑在伤口上方 5 至 7 厘米，避开关节。收紧至止血，然后固定。伤者会感到痛楚。',
+            '手脚仍然流血？使用止血带\n绑在伤口上方 5 至 7 厘米，避开关节。收紧至止血，然后固定。伤者会感到疼痛。',
         ),
         defineText(
             'Note the time and stay with them\nTell the ambulance crew when the tourniquet went on. If they stop responding and are not breathing normally, start CPR.',
@@ -96,7 +96,7 @@ export const BURNS = defineTopic({
         defineText(
             'Keep the person warm\nUse a blanket or coat, clear of the burn.',
             '為傷者保暖\n蓋上毛氈或外套，但避開傷處。',
-            '为伤者保暖\n盖上毛毡或外套，但避开伤处。',
+            '为伤者保暖\n盖上毯子或外套，但避开伤处。',
         ),
     ],
     cautions: [
@@ -123,7 +123,7 @@ export const FRACTURE = defineTopic({
     emergencyAdvice: defineText(
         'Call 999 once the injury is supported. On a trail, give the number of the nearest distance post.',
         '承托好傷處後致電 999。如在山徑上，說出最近的標距柱編號。',
-        '承托好伤处后拨打 999。如在山径上，说出最近的标距柱编号。',
+        '支撑好伤处后拨打 999。如在山径上，说出最近的标距柱编号。',
     ),
     steps: [
         defineText(
@@ -139,12 +139,12 @@ export const FRACTURE = defineTopic({
         defineText(
             'Support the joints above and below\nHold them steady with your hands. Pack rolled clothing around the injury.',
             '承托傷處上下的關節\n用雙手扶穩，再用捲起的衣物墊在傷處周圍。',
-            '承托伤处上下的关节\n用双手扶稳，再用卷起的衣物垫在伤处周围。',
+            '支撑伤处上下的关节\n用双手扶稳，再用卷起的衣物垫在伤处周围。',
         ),
         defineText(
             'Watch them until help arrives\nCheck their breathing and response. An injured arm can rest in a sling.',
             '觀察傷者，等候救援\n留意呼吸和反應。受傷的手臂可用懸帶承托。',
-            '观察伤者，等候救援\n留意呼吸和反应。受伤的手臂可用悬带承托。',
+            '观察伤者，等候救援\n留意呼吸和反应。受伤的手臂可用悬带支撑。',
         ),
     ],
     cautions: [

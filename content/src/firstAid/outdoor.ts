@@ -67,7 +67,7 @@ export const HYPOTHERMIA = defineTopic({
         defineText(
             'Get them out of the wind and rain\nPut a mat, a backpack or spare clothing between them and the ground.',
             '移到避風擋雨的地方\n用地墊、背囊或衣物把身體與地面隔開。',
-            '移到避风挡雨的地方\n用地垫、背囊或衣物把身体与地面隔开。',
+            '移到避风挡雨的地方\n用地垫、背包或衣物把身体与地面隔开。',
         ),
         defineText(
             'Replace wet clothes with dry ones\nWrap them in layers and cover the head.',
@@ -117,7 +117,7 @@ export const SNAKE_BITE = defineTopic({
         defineText(
             'Take off rings and watches\nDo it before the limb swells.',
             '除下戒指和手錶\n要在肢體腫脹前除下。',
-            '除下戒指和手表\n要在肢体肿胀前除下。',
+            '摘下戒指和手表\n要在肢体肿胀前摘下。',
         ),
         defineText(
             'Wash and cover the bite\nUse a clean, dry dressing. Note the time of the bite.',
@@ -146,7 +146,7 @@ export const SNAKE_BITE = defineTopic({
 export const DROWNING = defineTopic({
     id: 'drowning',
     group: 'outdoor',
-    title: defineText('Drowning', '遇溺', '遇溺'),
+    title: defineText('Drowning', '遇溺', '溺水'),
     summary: defineText(
         'In trouble in the water, or just pulled out',
         '在水中遇險，或剛被救起',
@@ -155,7 +155,7 @@ export const DROWNING = defineTopic({
     emergencyAdvice: defineText(
         'Call 999 now, on speaker. Anyone who needed breaths or CPR must go to hospital, even if they seem well.',
         '立即用擴音致電 999。曾接受吹氣或心肺復甦法的人，即使看似無恙也必須送院。',
-        '立即用免提拨打 999。曾接受吹气或心肺复苏法的人，即使看似无恙也必须送院。',
+        '立即用免提拨打 999。曾接受吹气或心肺复苏法的人，即使看似无恙也必须送医。',
     ),
     steps: [
         defineText(
@@ -188,7 +188,7 @@ export const DROWNING = defineTopic({
         defineText(
             'Do not enter the water unless you are trained in water rescue.',
             '未受過拯溺訓練，不要下水。',
-            '未受过拯溺训练，不要下水。',
+            '未受过水上救生训练，不要下水。',
         ),
         defineText(
             'Do not delay CPR to wait for an AED.',

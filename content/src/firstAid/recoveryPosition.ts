@@ -20,12 +20,12 @@ export const RECOVERY_POSITION = defineTopic({
         defineText(
             'Put the near arm out\nKneel beside them. Place the arm nearest you at a right angle to the body, elbow bent and palm up.',
             '把近你的手臂向外放\n跪在患者身旁，把近你的手臂放成與身體成直角，手肘屈曲，掌心向上。',
-            '把近你的手臂向外放\n跪在患者身旁，把近你的手臂放成与身体成直角，手肘屈曲，掌心向上。',
+            '把靠近你的手臂向外放\n跪在患者身旁，把靠近你的手臂放成与身体成直角，手肘屈曲，掌心向上。',
         ),
         defineText(
             'Bring the far hand to the cheek\nTake the other arm across the chest. Hold the back of that hand against the cheek nearest you.',
             '把另一隻手貼在臉頰\n把較遠的手臂橫過胸前，手背貼住近你一邊的臉頰，並按住不放。',
-            '把另一只手贴在脸颊\n把较远的手臂横过胸前，手背贴住近你一边的脸颊，并按住不放。',
+            '把另一只手贴在脸颊\n把较远的手臂横过胸前，手背贴住靠近你一边的脸颊，并按住不放。',
         ),
         defineText(
             'Bend the far knee and pull it towards you\nRaise the knee until the foot is flat on the ground. Pull on it to roll them gently onto their side.',

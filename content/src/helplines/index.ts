@@ -34,7 +34,7 @@ export const HELPLINES: StoredHelpline[] = assignRanks<UnrankedHelpline>([
         defineText(
             'Reaches the 999 centre through any local network that has a signal',
             '經任何有訊號的本地網絡接駁 999 中心',
-            '经任何有信号的本地网络接驳 999 中心',
+            '经任何有信号的本地网络接通 999 中心',
         ),
     ),
     {

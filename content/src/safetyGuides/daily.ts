@@ -13,7 +13,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
         ),
         sections: [
             {
-                heading: defineText('If the fire is in your flat', '如單位內起火', '如单位内起火'),
+                heading: defineText('If the fire is in your flat', '如單位內起火', '如住所内起火'),
                 points: [
                     defineText(
                         'Get everyone out and close the doors behind you.',
@@ -43,17 +43,17 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Do not enter a smoky staircase. Try another one, or go back into your flat if it is safe.',
                         '不要進入有煙的樓梯。改用另一條樓梯，或在安全情況下返回單位。',
-                        '不要进入有烟的楼梯。改用另一条楼梯，或在安全情况下返回单位。',
+                        '不要进入有烟的楼梯。改用另一条楼梯，或在安全情况下返回住所。',
                     ),
                     defineText(
                         'Close the door and seal the gaps with wet towels or tape.',
                         '關上門，用濕毛巾或膠紙封住縫隙。',
-                        '关上门，用湿毛巾或胶纸封住缝隙。',
+                        '关上门，用湿毛巾或胶带封住缝隙。',
                     ),
                     defineText(
                         'Call 999 with your block, floor and flat, and signal from a window. Do not jump.',
                         '致電 999，說出座數、樓層和單位，並在窗口示意。不要跳下。',
-                        '拨打 999，说出座数、楼层和单位，并在窗口示意。不要跳下。',
+                        '拨打 999，说出座数、楼层和房号，并在窗口示意。不要跳下。',
                     ),
                 ],
             },
@@ -86,16 +86,16 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
         summary: defineText(
             'Gas leaks, electricity, windows and burglary',
             '氣體洩漏、電力、窗戶及防盜',
-            '气体泄漏、电力、窗户及防盗',
+            '燃气泄漏、电力、窗户及防盗',
         ),
         sections: [
             {
-                heading: defineText('If you smell gas', '如聞到氣體味', '如闻到气体味'),
+                heading: defineText('If you smell gas', '如聞到氣體味', '如闻到燃气味'),
                 points: [
                     defineText(
                         'Use no flame, switch or phone inside the flat. A spark can ignite the gas.',
                         '不要在單位內點火、開關電掣或使用電話，火花可引致爆炸。',
-                        '不要在单位内点火、开关电器开关或使用电话，火花可引致爆炸。',
+                        '不要在住所内点火、开关电器或使用电话，火花可引致爆炸。',
                     ),
                     defineText(
                         'If it is safe, turn off the gas and open the windows.',
@@ -115,7 +115,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Do not overload sockets or chain extension boards together.',
                         '不要讓插座負荷過重，也不要串連拖板。',
-                        '不要让插座负荷过重，也不要串连插线板。',
+                        '不要让插座负荷过重，也不要串联插线板。',
                     ),
                     defineText(
                         'Charge batteries where you can see them, away from the door. Stop using one that swells.',
@@ -125,12 +125,12 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Fit and lock window grilles if children live or visit. Keep furniture away from windows.',
                         '家中有兒童要安裝並鎖好窗花，窗邊不要放可攀爬的家具。',
-                        '家中有儿童要安装并锁好窗花，窗边不要放可攀爬的家具。',
+                        '家中有儿童要安装并锁好防护窗，窗边不要放可攀爬的家具。',
                     ),
                 ],
             },
             {
-                heading: defineText('Keep burglars out', '防止爆竊', '防止爆窃'),
+                heading: defineText('Keep burglars out', '防止爆竊', '防止入室盗窃'),
                 points: [
                     defineText(
                         'Lock the door, gate and windows, especially while scaffolding is up.',
@@ -145,7 +145,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'If you find signs of a break-in, stay outside, touch nothing and call 999.',
                         '如發現被爆竊，留在屋外，不要觸碰任何物件，並致電 999。',
-                        '如发现被爆窃，留在屋外，不要触碰任何物件，并拨打 999。',
+                        '如发现被入室盗窃，留在屋外，不要触碰任何物件，并拨打 999。',
                     ),
                 ],
             },
@@ -194,7 +194,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Hang up. Call back on a number that you find yourself.',
                         '先掛線，再用自己查到的號碼回電核實。',
-                        '先挂线，再用自己查到的号码回电核实。',
+                        '先挂断，再用自己查到的号码回电核实。',
                     ),
                     defineText(
                         'Never share a one-time code, or open a payment link in a message.',
@@ -219,7 +219,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Keep the messages and transfer records, and report it at a police station.',
                         '保留訊息和轉帳紀錄，到警署報案。',
-                        '保留信息和转帐纪录，到警署报案。',
+                        '保留信息和转账记录，到警署报案。',
                     ),
                     defineText(
                         'Ignore anyone who offers to recover the money for a fee.',

@@ -18,7 +18,7 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Go back to the last marked path only if you are sure of the way. Otherwise stay put.',
                         '肯定認得路才折返至有標誌的山徑，否則留在原地。',
-                        '肯定认得路才折返至有标志的山径，否则留在原地。',
+                        '确定认得路才折返至有标志的山径，否则留在原地。',
                     ),
                     defineText(
                         'Do not follow a stream downhill or push through scrub. Both can end at a cliff.',
@@ -38,7 +38,7 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Give the nearest distance post number or your grid reference. The SOS tab shows them.',
                         '說出最近的標距柱編號或方格座標，可在「SOS」分頁查看。',
-                        '说出最近的标距柱编号或方格座标，可在“SOS”分页查看。',
+                        '说出最近的标距柱编号或方格坐标，可在“SOS”标签页查看。',
                     ),
                     defineText(
                         'Say how many you are, who is hurt, and how much battery you have.',
@@ -102,7 +102,7 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Carry more water than you expect to need, food, a torch, a whistle, a rain jacket and a power bank.',
                         '帶備充足有餘的食水、食物、電筒、哨子、雨衣和外置充電器。',
-                        '带备充足有余的食水、食物、手电筒、哨子、雨衣和充电宝。',
+                        '带备充足有余的饮用水、食物、手电筒、哨子、雨衣和充电宝。',
                     ),
                 ],
             },

@@ -48,7 +48,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Slow down before slopes, subways and bollards, and watch for children.',
                         '落斜、進入隧道或駛近護柱前減速，並留意兒童。',
-                        '落斜、进入隧道或驶近护柱前减速，并留意儿童。',
+                        '下坡、进入隧道或驶近护柱前减速，并留意儿童。',
                     ),
                 ],
             },
@@ -97,7 +97,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Wear a life jacket on a kayak or paddleboard. Do not jump into rock pools.',
                         '划獨木舟或直立板要穿救生衣。不要跳入石澗水潭。',
-                        '划独木舟或直立板要穿救生衣。不要跳入石涧水潭。',
+                        '划独木舟或桨板要穿救生衣。不要跳入石涧水潭。',
                     ),
                 ],
             },
@@ -112,7 +112,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'If someone else is in trouble, shout for a lifeguard, call 999 and throw something that floats. Do not go in.',
                         '見人遇溺，呼喚救生員、致電 999 並拋出浮物，不要下水。',
-                        '见人遇溺，呼唤救生员、拨打 999 并抛出浮物，不要下水。',
+                        '见人溺水，呼唤救生员、拨打 999 并抛出浮物，不要下水。',
                     ),
                 ],
             },

@@ -110,12 +110,12 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Freeze your cards and SIM, and lock the phone from another device.',
                         '凍結銀行卡和電話卡，並用另一部裝置鎖上電話。',
-                        '冻结银行卡和电话卡，并用另一部装置锁上电话。',
+                        '冻结银行卡和电话卡，并用另一台设备锁上电话。',
                     ),
                     defineText(
                         'Keep the police report and receipts for your insurer.',
                         '保留報案證明和收據，以便向保險公司索償。',
-                        '保留报案证明和收据，以便向保险公司索偿。',
+                        '保留报案证明和收据，以便向保险公司索赔。',
                     ),
                 ],
             },
@@ -125,7 +125,7 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Wear your bag zipped and in front. Keep a spare card somewhere else.',
                         '袋要拉好並放在身前。後備銀行卡分開存放。',
-                        '袋要拉好并放在身前。后备银行卡分开存放。',
+                        '包要拉好并放在身前。后备银行卡分开存放。',
                     ),
                     defineText(
                         'Be wary of strangers who crowd or distract you. If threatened, hand things over.',

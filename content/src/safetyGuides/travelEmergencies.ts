@@ -33,7 +33,7 @@ export const TRAVEL_EMERGENCY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Expect aftershocks. Put on shoes and leave a damaged building by the stairs, not the lift.',
                         '提防餘震。穿上鞋，經樓梯離開受損的建築物，不要乘搭升降機。',
-                        '提防余震。穿上鞋，经楼梯离开受损的建筑物，不要乘搭电梯。',
+                        '提防余震。穿上鞋，经楼梯离开受损的建筑物，不要乘坐电梯。',
                     ),
                     defineText(
                         'If trapped, cover your mouth and tap on a pipe or use a whistle.',

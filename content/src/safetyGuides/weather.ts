@@ -25,12 +25,12 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Bring in pots and laundry racks, and clear drains.',
                         '收回花盆和晾衣架，清理去水渠。',
-                        '收回花盆和晾衣架，清理去水渠。',
+                        '收回花盆和晾衣架，清理排水口。',
                     ),
                     defineText(
                         'Charge phones, and keep water, food, medicine and a torch at home.',
                         '為電話充電，在家備妥食水、食物、藥物和電筒。',
-                        '为电话充电，在家备妥食水、食物、药物和手电筒。',
+                        '为电话充电，在家备妥饮用水、食物、药物和手电筒。',
                     ),
                 ],
             },
@@ -69,7 +69,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Stay indoors until the wind eases. Keep clear of fallen cables, damaged trees and scaffolding.',
                         '風勢緩和前留在室內。遠離墮下的電線、受損的樹木和棚架。',
-                        '风势缓和前留在室内。远离堕下的电线、受损的树木和棚架。',
+                        '风势缓和前留在室内。远离掉落的电线、受损的树木和棚架。',
                     ),
                 ],
             },
@@ -93,7 +93,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Amber: expect flooding in low-lying places. Red: put off journeys. Black: stay where you are if it is safe.',
                         '黃雨：低窪地區可能水浸。紅雨：押後行程。黑雨：留在安全的地方。',
-                        '黄雨：低洼地区可能水浸。红雨：押后行程。黑雨：留在安全的地方。',
+                        '黄雨：低洼地区可能水浸。红雨：推迟行程。黑雨：留在安全的地方。',
                     ),
                     defineText(
                         'Leave basements, underground car parks and subways if water starts to enter.',

@@ -48,6 +48,21 @@ export const firstAid = defineTranslations({
         '一手按額使頭後仰，兩指提起下巴',
         '一手按额使头后仰，两指提起下巴',
     ],
+    'illustration.childCpr': [
+        'The heel of one hand presses the centre of the child’s chest, the arm straight',
+        '手臂伸直，用一隻手的掌根按壓兒童的胸口中央',
+        '手臂伸直，用一只手的掌根按压儿童的胸口中央',
+    ],
+    'illustration.infantChestThrusts': [
+        'The baby lies face up along the thigh, with the heel of a hand on the chest',
+        '嬰兒面向上躺在大腿上，掌根按在胸口',
+        '婴儿面向上躺在大腿上，掌根按在胸口',
+    ],
+    'illustration.legsRaised': [
+        'The person lies flat with the legs raised on a bag',
+        '患者平躺，雙腿用背囊墊高',
+        '患者平躺，双腿用背包垫高',
+    ],
     'illustration.infantCpr': [
         'Both hands circle the baby’s chest, with the thumbs on its centre',
         '雙手環抱嬰兒胸部，兩隻拇指按在胸口中央',
@@ -56,7 +71,7 @@ export const firstAid = defineTranslations({
     'illustration.backBlows': [
         'The person leans forward, supported at the chest, and is struck between the shoulder blades',
         '患者向前傾，施救者承托其胸部，拍打肩胛骨之間',
-        '患者向前倾，施救者承托其胸部，拍打肩胛骨之间',
+        '患者向前倾，施救者支撑其胸部，拍打肩胛骨之间',
     ],
     'illustration.abdominalThrusts': [
         'From behind, the rescuer holds a fist above the navel and pulls in and up',
@@ -66,7 +81,7 @@ export const firstAid = defineTranslations({
     'illustration.infantBackBlows': [
         'The baby lies face down along the rescuer’s thigh, head low and supported',
         '嬰兒面向下伏在施救者大腿上，頭部放低並有承托',
-        '婴儿面向下伏在施救者大腿上，头部放低并有承托',
+        '婴儿面向下伏在施救者大腿上，头部放低并有支撑',
     ],
     'illustration.recoveryArm': [
         'The near arm lies at a right angle to the body, elbow bent',

@@ -20,7 +20,7 @@ export const info = defineTranslations({
     'helplines.call': [
         'Call {{name}}, {{phone}}',
         '致電{{name}}，{{phone}}',
-        '拨打{{name}}，{{phone}}',
+        '致电{{name}}，{{phone}}',
     ],
     'helplines.sms': [
         'Text {{name}}, {{phone}}',
@@ -69,7 +69,7 @@ export const info = defineTranslations({
     'nearby.about.gopc': [
         'General out-patient clinics, now named Family Medicine Clinics. They do not treat emergencies, so call before you go.',
         '普通科門診診所，現稱家庭醫學診所。不設急症服務，前往前請先致電。',
-        '普通科门诊诊所，现称家庭医学诊所。不设急症服务，前往前请先拨打。',
+        '普通科门诊诊所，现称家庭医学诊所。不设急症服务，前往前请先致电。',
     ],
     'nearby.about.firstAid': [
         'Country park first aid stations. They may not be staffed when you arrive.',
@@ -82,16 +82,16 @@ export const info = defineTranslations({
         '郊野公园管理站。到达时未必有人当值。',
     ],
     'nearby.emergency': ['Life in danger?', '有生命危險？', '有生命危险？'],
-    'nearby.fromPosition': ['From your position', '由你的位置起計', '由你的位置起计'],
+    'nearby.fromPosition': ['From your position', '由你的位置起計', '由你的位置算起'],
     'nearby.fromOldPosition': [
         'From where you were {{age}}',
         '由你 {{age}}的位置起計',
-        '由你 {{age}}的位置起计',
+        '由你 {{age}}的位置算起',
     ],
     'nearby.fromDistrict': [
         'From the centre of {{name}}',
         '由{{name}}中心起計',
-        '由{{name}}中心起计',
+        '由{{name}}中心算起',
     ],
     'nearby.directionsTo': ['Directions to {{name}}', '前往{{name}}的路線', '前往{{name}}的路线'],
     'nearby.showMap': ['Show map', '顯示地圖', '显示地图'],
@@ -106,7 +106,7 @@ export const info = defineTranslations({
     'nearby.farAwayHint': [
         'These places are all in Hong Kong. The SOS tab has local emergency numbers.',
         '這裏只列出香港的設施。當地緊急電話可在「SOS」分頁查看。',
-        '这里只列出香港的设施。当地紧急电话可在“SOS”分页查看。',
+        '这里只列出香港的设施。当地紧急电话可在“SOS”标签页查看。',
     ],
     'nearby.locationReason': [
         'Your location sorts these places by distance. It stays on your phone.',

@@ -4,7 +4,7 @@ export const weather = defineTranslations({
     title: ['Weather', '天氣', '天气'],
     openHint: ['Opens the warnings and the forecast', '開啟天氣警告及預報', '开启天气警告及预报'],
     loading: ['Loading the weather', '正在載入天氣', '正在加载天气'],
-    unavailable: ['Weather is not available', '未能取得天氣', '未能取得天气'],
+    unavailable: ['Weather is not available', '未能取得天氣', '未能获取天气'],
     unavailableHint: [
         'Warnings may be in force. Connect to the internet to check.',
         '可能有警告生效，請連接互聯網查看。',
@@ -21,7 +21,7 @@ export const weather = defineTranslations({
     ],
     credit: ['Source: Hong Kong Observatory', '資料來源：香港天文台', '资料来源：香港天文台'],
     warnings: ['Warnings', '天氣警告', '天气警告'],
-    noWarnings: ['No weather warnings in force', '現時沒有天氣警告', '现时没有天气警告'],
+    noWarnings: ['No weather warnings in force', '現時沒有天氣警告', '目前没有天气警告'],
     warningsUnknown: ['Warnings could not be checked', '未能查核天氣警告', '未能查核天气警告'],
     warningsOutdated: ['Warnings may have changed', '天氣警告可能已有變', '天气警告可能已有变'],
     checkedAgo: ['Last checked {{age}}', '最後查核：{{age}}', '最后查核：{{age}}'],
@@ -89,7 +89,7 @@ export const weather = defineTranslations({
     'advice.strongWind': [
         'Stop water sports. Bring in or tie down loose objects, and clear drains.',
         '停止水上活動。收回或綁緊易被吹走的物件，並清理去水渠。',
-        '停止水上活动。收回或绑紧易被吹走的物件，并清理去水渠。',
+        '停止水上活动。收回或绑紧易被吹走的物件，并清理排水口。',
     ],
     'action.galeExpected': ['Head home now', '立即回家', '立即回家'],
     'advice.galeExpected': [
@@ -101,7 +101,7 @@ export const weather = defineTranslations({
     'advice.gale': [
         'Lock windows and doors. Keep away from the shore and low-lying areas, and do not touch fallen cables.',
         '鎖好門窗。遠離岸邊和低窪地區，不要觸碰墮下的電線。',
-        '锁好门窗。远离岸边和低洼地区，不要触碰堕下的电线。',
+        '锁好门窗。远离岸边和低洼地区，不要触碰掉落的电线。',
     ],
     'action.hurricane': ['Do not go outside', '切勿外出', '切勿外出'],
     'advice.hurricane': [
@@ -113,12 +113,12 @@ export const weather = defineTranslations({
     'advice.amberRain': [
         'Low-lying places may flood, and the rain may get heavier. Put off hikes and rides.',
         '低窪地區可能水浸，雨勢或會增強。請押後行山和踏單車。',
-        '低洼地区可能水浸，雨势或会增强。请押后徒步和骑自行车。',
+        '低洼地区可能水浸，雨势或会增强。请推迟徒步和骑自行车。',
     ],
     'action.redRain': [
         'Find shelter, put off journeys',
         '找地方暫避，押後行程',
-        '找地方暂避，押后行程',
+        '找地方暂避，推迟行程',
     ],
     'advice.redRain': [
         'Roads may flood and streams can rise within minutes. Do not walk or drive through floodwater.',
@@ -156,18 +156,18 @@ export const weather = defineTranslations({
     'action.hot': [
         'Carry extra water, rest in shade',
         '多帶食水，在陰涼處休息',
-        '多带食水，在阴凉处休息',
+        '多带饮用水，在阴凉处休息',
     ],
     'advice.hot': [
         'Put off long or exposed hikes and rides. If someone is confused or collapses, cool them and call 999.',
         '押後長途或沒有遮蔭的行山和單車行程。如有人神志不清或暈倒，立即為他降溫並致電 999。',
-        '押后长途或没有遮荫的徒步和自行车行程。如有人神志不清或晕倒，立即为他降温并拨打 999。',
+        '推迟长途或没有遮荫的徒步和自行车行程。如有人神志不清或晕倒，立即为他降温并拨打 999。',
     ],
     'action.cold': ['Dress warmly, stay dry', '穿着保暖衣物，保持乾爽', '穿着保暖衣物，保持干爽'],
     'advice.cold': [
         'Hills are colder and windier than town. Check on older people who live alone.',
         '山上比市區更冷、更大風。請關顧獨居長者。',
-        '山上比市区更冷、更大风。请关顾独居长者。',
+        '山上比市区更冷、更大风。请关心独居长者。',
     ],
     'action.frost': [
         'Avoid high ground, which may be icy',
@@ -193,7 +193,7 @@ export const weather = defineTranslations({
     'advice.monsoon': [
         'Take care on ridges, bridges and the shore. Put off water sports and secure loose objects.',
         '在山脊、橋上和岸邊要小心。押後水上活動，並綁緊易被吹走的物件。',
-        '在山脊、桥上和岸边要小心。押后水上活动，并绑紧易被吹走的物件。',
+        '在山脊、桥上和岸边要小心。推迟水上活动，并绑紧易被吹走的物件。',
     ],
     'action.tsunami': ['Leave the coast now', '立即離開海岸', '立即离开海岸'],
     'advice.tsunami': [

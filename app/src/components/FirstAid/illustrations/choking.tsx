@@ -172,63 +172,92 @@ export function AbdominalThrusts(): ReactElement {
     );
 }
 
-export function InfantBackBlows(): ReactElement {
-    const babyLimbsPath =
-        createSegmentPath([110, 110], [104, 124], 5.5, 4.5) +
-        createSegmentPath([104, 124], [93, 128], 4.5, 3.3) +
-        createSegmentPath([136, 123], [134, 135], 4, 3.5) +
-        createSegmentPath([134, 135], [139, 144], 3.5, 3);
+/** Sits with one thigh sloping down, and cups the baby's head with the far hand. */
+function SeatedRescuer(): ReactElement {
     return (
         <G>
-            <Ground y={196} />
-            <Stroke path="M60 90V198M60 143H104V198" color={COLORS.metal} width={5} />
+            <Stroke path="M50 90V198M50 141H92V198" color={COLORS.metal} width={5} />
             <Leg
                 outfit={RESCUER}
                 joints={[
-                    [82, 130],
-                    [130, 147],
-                    [140, 190],
+                    [72, 128],
+                    [128, 147],
+                    [146, 190],
                 ]}
                 footAngle={0}
             />
             <Arm
                 outfit={RESCUER}
                 joints={[
-                    [94, 76],
-                    [112, 122],
-                    [142, 137],
+                    [88, 78],
+                    [106, 122],
+                    [143, 137],
                 ]}
-                hand={{ pose: 'edge', angle: 15 }}
+                hand={{ pose: 'edge', angle: 12 }}
             />
             <Torso
                 outfit={RESCUER}
                 view="profile"
                 joints={[
-                    [92, 72],
-                    [79, 126],
+                    [84, 72],
+                    [69, 124],
                 ]}
             />
-            <Head outfit={RESCUER} view="profile" center={[102, 50]} angle={28} />
-            <Shape
-                color={CASUALTY.shirt}
-                path={createSegmentPath([112, 109], [135, 120], 10, 10)}
-            />
-            <Shape color={CASUALTY.skin} path={babyLimbsPath} />
-            <G transform={createTransform([153, 128], 112, false, 0.8)}>
+            <Head outfit={RESCUER} view="profile" center={[95, 51]} angle={30} />
+        </G>
+    );
+}
+
+/** Lies along the seated rescuer's thigh, with the head lower than the chest. */
+function Baby({ isFaceUp = false }: { isFaceUp?: boolean }): ReactElement {
+    const legPath =
+        createSegmentPath([-26, 1], [-33, 12], 5.5, 4.5) +
+        createSegmentPath([-33, 12], [-44, 11], 4.5, 3.2) +
+        createSegmentPath([-45, 11], [-46, 16], 3, 2.4);
+    const armPath =
+        createSegmentPath([1, 0], [-4, 11], 3.8, 3.2) +
+        createSegmentPath([-4, 11], [2, 19], 3.2, 2.8);
+    const restingArmPath =
+        createSegmentPath([1, -2], [-10, -6], 3.8, 3.2) +
+        createSegmentPath([-10, -6], [-19, -4], 3.2, 2.8);
+    return (
+        <G transform={createTransform([137, 120], 22, isFaceUp)}>
+            <Shape color={CASUALTY.skin} path={legPath} />
+            <Shape color={CASUALTY.shirt} path={createSegmentPath([-24, 0], [0, 0], 9.5, 9)} />
+            <G transform={createTransform([17, 0], 90, false, 0.8)}>
                 <Head outfit={CASUALTY} view="profile" center={[0, 0]} />
             </G>
-            <Target center={[135, 111]} radius={6.5} />
+            <Shape color={CASUALTY.skin} path={isFaceUp ? restingArmPath : armPath} />
+        </G>
+    );
+}
+
+/** The back blows and the chest thrusts differ only in which way the baby faces. */
+function InfantChokingAid({ isFaceUp }: { isFaceUp: boolean }): ReactElement {
+    return (
+        <G>
+            <SeatedRescuer />
+            <Baby isFaceUp={isFaceUp} />
+            <Target center={[134, 110]} radius={6} />
             <Arm
                 outfit={RESCUER}
                 joints={[
-                    [92, 75],
-                    [116, 84],
-                    [135, 105],
+                    [85, 75],
+                    [116, 80],
+                    [134, 104],
                 ]}
-                hand={{ pose: 'edge', angle: -5 }}
+                hand={{ pose: 'edge', angle: -12 }}
             />
-            <Arrow from={[144, 64]} via={[146, 78]} to={[141, 90]} width={3} />
-            <Measure center={[176, 76]} text="× 5" size={12} />
+            <Arrow from={[147, 66]} to={[141, 88]} width={3} />
+            <Measure center={[180, 74]} text="× 5" size={10} />
         </G>
     );
+}
+
+export function InfantBackBlows(): ReactElement {
+    return <InfantChokingAid isFaceUp={false} />;
+}
+
+export function InfantChestThrusts(): ReactElement {
+    return <InfantChokingAid isFaceUp />;
 }

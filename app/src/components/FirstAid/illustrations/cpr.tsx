@@ -160,6 +160,41 @@ export function OpenAirway(): ReactElement {
     );
 }
 
+export function ChildCpr(): ReactElement {
+    return (
+        <G>
+            <Ground y={144} />
+            <G x={96} y={6}>
+                <KneelingRescuer />
+            </G>
+            <G transform={createTransform([30, 40], 0, false, 0.74)}>
+                <SupineCasualty />
+            </G>
+            <Arm
+                outfit={RESCUER}
+                joints={[
+                    [112, 63],
+                    [126, 88],
+                    [118, 106],
+                ]}
+                hand={{ pose: 'open' }}
+            />
+            <Target center={[90, 132]} radius={6} />
+            <Arm
+                outfit={RESCUER}
+                joints={[
+                    [82, 63],
+                    [86, 95],
+                    [90, 127],
+                ]}
+                hand={{ pose: 'edge', angle: -8 }}
+            />
+            <Arrow from={[52, 78]} to={[52, 106]} width={4} />
+            <Measure center={[168, 96]} text="5 cm" />
+        </G>
+    );
+}
+
 export function InfantCpr(): ReactElement {
     const babyLimbsPath = [-1, 1]
         .map(

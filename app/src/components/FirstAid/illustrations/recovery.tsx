@@ -252,8 +252,8 @@ export function RecoverySide(): ReactElement {
             <G transform="translate(0 132) scale(1 -1)">
                 <Head outfit={CASUALTY} view="profile" center={[47, 66]} angle={-112} />
             </G>
-            <Stroke path="M142 92H152V102" color={COLORS.arrow} width={1.6} />
-            <Measure center={[172, 92]} text="90°" size={9} />
+            <Stroke path="M140 94H151V105" color={COLORS.arrow} width={1.6} />
+            <Measure center={[172, 91]} text="90°" size={9} />
             <Arrow from={[22, 76]} via={[16, 56]} to={[32, 44]} width={3} />
         </G>
     );

@@ -22,7 +22,7 @@ interface LimbProps {
 export function Arm({ outfit, joints, hand }: LimbProps & { hand?: HandShape }): ReactElement {
     const [shoulder, elbow, wrist] = joints;
     const forearmPath = createSegmentPath(elbow, wrist, 5.2, 3.5);
-    const sleeveLength = calculateLength(shoulder, interpolatePoint(shoulder, elbow, 0.55));
+    const sleeveLength = calculateLength(shoulder, elbow) * 0.55;
     return (
         <G>
             <Shape

@@ -2,24 +2,37 @@ import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Arm, Leg, Torso } from './Body';
-import { CASUALTY, RESCUER } from './colors';
+import { CASUALTY, RESCUER, type Outfit } from './colors';
 import { createSegmentPath } from './geometry';
 import { Hand } from './Hand';
 import { Head } from './Head';
 import { Shape } from './Shape';
 
+interface SupineCasualtyProps {
+    isHeadTilted?: boolean;
+    areLegsRaised?: boolean;
+}
+
 /** Lies face up on the ground at y = 150, seen from the side. */
-export function SupineCasualty({ isHeadTilted = false }: { isHeadTilted?: boolean }): ReactElement {
+export function SupineCasualty({ isHeadTilted, areLegsRaised }: SupineCasualtyProps): ReactElement {
     return (
         <G>
             <Leg
                 outfit={CASUALTY}
-                joints={[
-                    [128, 139],
-                    [176, 142],
-                    [220, 144],
-                ]}
-                footAngle={-80}
+                joints={
+                    areLegsRaised
+                        ? [
+                              [128, 138],
+                              [171, 116],
+                              [213, 103],
+                          ]
+                        : [
+                              [128, 139],
+                              [176, 142],
+                              [220, 144],
+                          ]
+                }
+                footAngle={areLegsRaised ? -100 : -80}
             />
             <Torso
                 outfit={CASUALTY}
@@ -104,7 +117,7 @@ export function StandingLeg({
     hipX,
     ankleX,
 }: {
-    outfit: typeof RESCUER;
+    outfit: Outfit;
     hipX: number;
     ankleX: number;
 }): ReactElement {

@@ -138,3 +138,18 @@ export function SupportLeg(): ReactElement {
         </G>
     );
 }
+
+export function LegsRaised(): ReactElement {
+    return (
+        <G>
+            <Ground y={142} />
+            <Shape
+                color={COLORS.padding}
+                path="M184 150V124Q184 116 192 114L214 108Q224 106 224 116V150Z"
+            />
+            <Stroke path="M192 150V130H216V150M197 136H211" />
+            <SupineCasualty areLegsRaised />
+            <Arrow from={[170, 96]} to={[170, 72]} width={4} />
+        </G>
+    );
+}
