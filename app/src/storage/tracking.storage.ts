@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { StoredValueFormat } from './storedValue';
 
-/** One 24-hour session on the server. Its times are on the session clock. */
+/** One 24-hour session on the server. */
 const sessionSchema = z.object({
     id: sessionIdSchema,
     startedAtMs: z.number(),
@@ -15,6 +15,7 @@ const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** Its times, those of the sessions and the trip plan included, are on the session clock. */
 const activeTrackingSchema = z.object({
     phone: mobileNumberSchema,
     tripPlan: tripPlanSchema,

@@ -91,6 +91,9 @@ export function ActiveSession({ session }: { session: SessionSummary }): ReactEl
                         style={styles.fullWidth}
                     />
                 )}
+                <AppText variant="secondary" align="center">
+                    {t('emergencyNote')}
+                </AppText>
             </Card>
             <RowGroup>
                 <ContactRow session={session} nowMs={nowMs} />
@@ -104,9 +107,6 @@ export function ActiveSession({ session }: { session: SessionSummary }): ReactEl
                     <IssueRow key={issue} issue={issue} />
                 ))}
             </RowGroup>
-            <AppText variant="secondary" align="center">
-                {t('emergencyNote')}
-            </AppText>
         </>
     );
 }

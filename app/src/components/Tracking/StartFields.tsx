@@ -38,6 +38,7 @@ export function StartFields({ form }: { form: StartForm }): ReactElement {
                 <AppText variant="secondary" color="text">
                     {t(values.isRetentionExtended ? 'consentExtended' : 'consent')}
                 </AppText>
+                <AppText variant="label">{t('emergencyNote')}</AppText>
             </Card>
             <RowGroup>
                 <ReturnTimeRow
@@ -63,9 +64,6 @@ export function StartFields({ form }: { form: StartForm }): ReactElement {
                     <IssueRow key={issue} issue={issue} />
                 ))}
             </RowGroup>
-            <AppText variant="secondary" align="center">
-                {t('emergencyNote')}
-            </AppText>
         </>
     );
 }

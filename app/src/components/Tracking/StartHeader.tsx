@@ -18,7 +18,7 @@ function Introduction(): ReactElement {
     const { isLargeText } = useTheme();
     return (
         <Card style={[layout.row, styles.heroCard]}>
-            {!isLargeText && <IconTile name="map-marker-path" tone="active" />}
+            {!isLargeText && <IconTile name="map-marker-account" tone="active" />}
             <View style={[layout.fill, layout.tightColumn]}>
                 <AppText variant="cardTitle" color="white">
                     {t('intro.title')}

@@ -10,7 +10,7 @@ import { useStyles } from './style';
 import { useTrackingSummary } from './useTrackingSummary';
 
 const APPEARANCES = {
-    off: { icon: 'map-marker-path', tone: 'active', color: 'white' },
+    off: { icon: 'map-marker-account', tone: 'active', color: 'white' },
     healthy: { icon: 'shield-check', tone: 'active', color: 'mint' },
     needsAttention: { icon: 'alert', tone: 'warning', color: 'amber' },
 } as const;

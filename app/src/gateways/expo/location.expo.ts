@@ -11,14 +11,10 @@ import type {
     LocationTaskHandler,
     LocationUpdateOptions,
 } from '../location.gateway';
-import type { PermissionStatus } from '../permission';
+import { convertPermission } from './convertPermission';
 
 /** Android tasks discard each other's fixes, so tracking and recording share this one. */
 const LOCATION_TASK_NAME = 'waypost-location';
-
-function convertPermission({ status, canAskAgain }: Location.PermissionResponse): PermissionStatus {
-    return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
 
 /** Native code forwards the system's placeholders for unknown values: zero or a negative number. */
 function convertLocation({ coords, timestamp, mocked }: Location.LocationObject): Fix {

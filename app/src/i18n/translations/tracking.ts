@@ -34,9 +34,9 @@ export const tracking = defineTranslations({
         '开始即表示你同意同路保存你的手机号码、路线和电量，并向查询你号码的救援人员显示。数据会在你停止追踪时或追踪结束 7 天后删除。',
     ],
     emergencyNote: [
-        'Nobody is watching live. In an emergency, always call 999.',
-        '沒有人即時監察你的位置。遇上緊急情況，請務必致電 999。',
-        '没有人实时监看你的位置。遇到紧急情况，请务必拨打 999。',
+        'Nobody is watching live.\nIn an emergency, always call 999.',
+        '沒有人即時監察你的位置。\n遇上緊急情況，請務必致電 999。',
+        '没有人实时监看你的位置。\n遇到紧急情况，请务必拨打 999。',
     ],
     'retention.title': [
         'Keep my route for 7 days if I don’t stop tracking',
@@ -44,7 +44,7 @@ export const tracking = defineTranslations({
         '如我没有停止追踪，保留路线 7 天',
     ],
     'retention.hint': [
-        'Helps if you are reported missing later',
+        'In case a search starts late',
         '如較遲才有人報失蹤，有助搜救',
         '如较晚才有人报失踪，有助于搜救',
     ],
@@ -129,7 +129,7 @@ export const tracking = defineTranslations({
         '{{count}} 个位置待发送',
     ],
     'queue.retrying': [
-        'Can’t connect. Retrying automatically.',
+        'Can’t connect. Still trying.',
         '未能連線，會自動重試。',
         '无法连接，会自动重试。',
     ],
@@ -141,7 +141,7 @@ export const tracking = defineTranslations({
     retry: ['Retry', '重試', '重试'],
     'return.title': ['Return time', '預計返回時間', '预计返回时间'],
     'return.hint': [
-        'Optional. We’ll remind you when it passes.',
+        'Optional, with a reminder',
         '可選填，到時會提醒你。',
         '可选填，到时会提醒你。',
     ],
@@ -195,7 +195,7 @@ export const tracking = defineTranslations({
         '位置权限未设为“始终”',
     ],
     'issue.notAlways.hint': [
-        'Your position may stop updating when the phone locks.',
+        'Updates may stop when the phone locks.',
         '手機鎖上後，位置可能停止更新。',
         '手机锁屏后，位置可能停止更新。',
     ],
@@ -261,9 +261,9 @@ export const tracking = defineTranslations({
         '你的手机号码和路线已删除。',
     ],
     'stopped.pending': [
-        'Your number and route are gone from this phone. They’ll be deleted from the server once you’re online.',
-        '電話號碼及路線已從手機刪除，連線後便會從伺服器刪除。',
-        '手机号码和路线已从手机删除，联网后便会从服务器删除。',
+        'Your number and route are gone from this phone. Open Waypost once you’re online to delete them from the server.',
+        '電話號碼及路線已從手機刪除，恢復連線後請開啟同路，便會從伺服器刪除。',
+        '手机号码和路线已从手机删除，联网后请打开同路，便会从服务器删除。',
     ],
     'expired.title': ['Tracking expired', '追蹤已到期', '追踪已到期'],
     'expired.message': [

@@ -2,6 +2,7 @@ import { mobileNumberSchema, tripPlanSchema, type TripPlan } from '@waypost/comm
 import { Mutex } from 'async-mutex';
 
 import { ObservableValue } from '../../domain/observableValue';
+import { shiftTripPlan } from '../../domain/tracking/returnTime';
 import { POINT_INTERVAL_MS, RENEWAL_WINDOW_MS } from '../../domain/tracking/schedule';
 import type { Gateways } from '../../gateways/gateways';
 import type { Session } from '../../storage/tracking.storage';
@@ -124,12 +125,13 @@ export class TrackingService {
 
     /** Does nothing without an active session. */
     async updateTripPlan(tripPlan: TripPlan): Promise<void> {
+        const { offsetMs } = this.repository.readClock();
         const { active } = this.repository.record;
         if (!active) {
             return;
         }
         this.repository.updateActive({
-            tripPlan: tripPlanSchema.parse(tripPlan),
+            tripPlan: shiftTripPlan(tripPlanSchema.parse(tripPlan), offsetMs),
             sessions: active.sessions.map((session) => ({ ...session, hasUnsentTripPlan: true })),
         });
         await this.saveAndSend();

@@ -1,5 +1,6 @@
 import type { TripPlan } from '@waypost/common';
 
+import { shiftTripPlan } from '../../domain/tracking/returnTime';
 import type { ActiveTracking } from '../../storage/tracking.storage';
 import type { DeviceStatus } from './readinessMonitor';
 import { getExpiryMs, type TrackingRepository } from './trackingRepository';
@@ -44,7 +45,7 @@ function summarizeSessions(active: ActiveTracking, queuedPointCount: number): Se
     const { offsetMs } = active.clock;
     return {
         phone: active.phone,
-        tripPlan: active.tripPlan,
+        tripPlan: shiftTripPlan(active.tripPlan, -offsetMs),
         isRetentionExtended: active.isRetentionExtended,
         startedAtMs: Math.max(...sessions.map((session) => session.startedAtMs)) - offsetMs,
         expiresAtMs: Math.max(...sessions.map(getExpiryMs)) - offsetMs,
