@@ -2,6 +2,9 @@ import type { LoggerService } from '@nestjs/common';
 import type { FastifyBaseLogger, FastifyInstance, FastifyServerOptions } from 'fastify';
 import { QueryFailedError } from 'typeorm';
 
+/** Nest's loggers that list every module and route at start-up. */
+const WIRING_CONTEXTS = ['InstanceLoader', 'RoutesResolver', 'RouterExplorer'];
+
 export interface LogStream {
     write(line: string): void;
 }
@@ -54,7 +57,8 @@ export class NestLogger implements LoggerService {
     constructor(private readonly logger: FastifyBaseLogger) {}
 
     log(message: unknown, ...parameters: unknown[]): void {
-        this.write('info', message, parameters);
+        const isWiringMessage = WIRING_CONTEXTS.includes(String(parameters.at(-1)));
+        this.write(isWiringMessage ? 'debug' : 'info', message, parameters);
     }
 
     error(message: unknown, ...parameters: unknown[]): void {
