@@ -13,13 +13,15 @@ export const TEXT_VARIANTS = {
     figure: { fontSize: 34, lineHeight: 42, fontWeight: '700', maxScale: 1.25 },
     headline: { fontSize: 24, lineHeight: 30, fontWeight: '700', maxScale: 1.5 },
     section: { fontSize: 20, lineHeight: 26, fontWeight: '700', maxScale: 1.6 },
+    header: { fontSize: 20, lineHeight: 26, fontWeight: '700', maxScale: 1.35 },
     cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '700', maxScale: 2 },
     body: { fontSize: 16, lineHeight: 23, fontWeight: '400', maxScale: 2 },
     bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '700', maxScale: 2 },
+    input: { fontSize: 16, lineHeight: 23, fontWeight: '400', maxScale: 1.5 },
     secondary: { fontSize: 14, lineHeight: 19, fontWeight: '400', maxScale: 2 },
     label: { fontSize: 14, lineHeight: 19, fontWeight: '700', maxScale: 2 },
     chip: { fontSize: 14, lineHeight: 19, fontWeight: '500', maxScale: 2 },
-    caption: { fontSize: 12, lineHeight: 16, fontWeight: '400', maxScale: 2 },
+    caption: { fontSize: 12, lineHeight: 16, fontWeight: '400', maxScale: 1.7 },
     tab: { fontSize: 12, lineHeight: 16, fontWeight: '500', maxScale: 1.2 },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -25,7 +25,7 @@ export function ActiveAlertsSection(): ReactElement {
                     onPress: () => navigation.navigate('AlertList', { isTravelOnly: false }),
                 }}
             />
-            <ResourceView resource={alerts} skeletonRowCount={MIN_VISIBLE_ALERT_COUNT}>
+            <ResourceView resource={alerts} isCompact>
                 {() => (
                     <RowGroup>
                         {visibleAlerts.length === 0 && (
@@ -37,7 +37,7 @@ export function ActiveAlertsSection(): ReactElement {
                             />
                         )}
                         {visibleAlerts.map((alert) => (
-                            <AlertRow key={alert.id} alert={alert} nowMs={alerts.nowMs} />
+                            <AlertRow key={alert.id} alert={alert} nowMs={alerts.nowMs} isCompact />
                         ))}
                     </RowGroup>
                 )}

@@ -16,6 +16,7 @@ import {
     useLayoutStyles,
 } from '../ui';
 import { AlertHero } from './AlertHero';
+import { formatScope } from './appearance';
 import { useStyles } from './style';
 
 export function AlertDetails({ alert, nowMs }: { alert: Alert; nowMs: number }): ReactElement {
@@ -25,7 +26,7 @@ export function AlertDetails({ alert, nowMs }: { alert: Alert; nowMs: number }):
     const formatter = useFormatter();
     const isActive = isAlertActive(alert, nowMs);
     const isAdvice = alert.type === 'travel' && isActive;
-    const area = alert.scope ?? (alert.type === 'travel' ? null : alert.destination);
+    const area = formatScope(alert) ?? (alert.type === 'travel' ? null : alert.destination);
     return (
         <>
             {alert.isSample && <SampleDataNotice />}

@@ -8,7 +8,7 @@ import { splitBodyLines } from '../../domain/alerts';
 import { useAppSelector } from '../../store/useAppSelector';
 import { useTheme } from '../../theme';
 import { AppText, Flag, Icon, ListRow, useLayoutStyles } from '../ui';
-import { getAlertHeading, TYPE_APPEARANCES } from './appearance';
+import { formatScope, getAlertHeading, TYPE_APPEARANCES } from './appearance';
 import { LevelBadge } from './LevelBadge';
 import { useStyles } from './style';
 import { useAlertTime } from './useAlertTime';
@@ -16,9 +16,11 @@ import { useAlertTime } from './useAlertTime';
 interface AlertRowProps {
     alert: Alert;
     nowMs: number;
+    /** Leaves out the update time. */
+    isCompact?: boolean;
 }
 
-export function AlertRow({ alert, nowMs }: AlertRowProps): ReactElement {
+export function AlertRow({ alert, nowMs, isCompact }: AlertRowProps): ReactElement {
     const { t } = useTranslation('alerts');
     const styles = useStyles();
     const layout = useLayoutStyles();
@@ -35,7 +37,9 @@ export function AlertRow({ alert, nowMs }: AlertRowProps): ReactElement {
         <ListRow
             title={getAlertHeading(alert)}
             subtitle={
-                alert.type === 'travel' ? (alert.scope ?? advice) : t(`typeTitle.${alert.type}`)
+                alert.type === 'travel'
+                    ? (formatScope(alert) ?? advice)
+                    : t(`typeTitle.${alert.type}`)
             }
             {...TYPE_APPEARANCES[alert.type]}
             leading={
@@ -50,12 +54,14 @@ export function AlertRow({ alert, nowMs }: AlertRowProps): ReactElement {
             }
             onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
         >
-            <View style={layout.tightRow}>
-                {isFollowed && <Icon name="star" size={14} color="warningText" />}
-                <AppText variant="caption" style={layout.shrink}>
-                    {isFollowed ? `${t('followed')} · ${time}` : time}
-                </AppText>
-            </View>
+            {!isCompact && (
+                <View style={layout.tightRow}>
+                    {isFollowed && <Icon name="star" size={14} color="warningText" />}
+                    <AppText variant="caption" style={layout.shrink}>
+                        {isFollowed ? `${t('followed')} · ${time}` : time}
+                    </AppText>
+                </View>
+            )}
             {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
         </ListRow>
     );

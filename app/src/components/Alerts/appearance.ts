@@ -39,3 +39,8 @@ export const TYPE_APPEARANCES: Record<AlertType, { icon: IconName; tone: Tone }>
 export function getAlertHeading({ type, destination, title }: Alert): string {
     return type === 'travel' && destination ? destination : title;
 }
+
+/** The Security Bureau writes a scope as a lower-case suffix of the destination. */
+export function formatScope({ scope }: Alert): string | null {
+    return scope && scope.charAt(0).toUpperCase() + scope.slice(1);
+}

@@ -48,14 +48,15 @@ export function OfflineBanner({ resource }: { resource: Resource<unknown> }): Re
 
 interface ResourceViewProps<Data> {
     resource: Resource<Data>;
-    skeletonRowCount?: number;
+    /** For one section of a screen: a short skeleton, and an error without an illustration. */
+    isCompact?: boolean;
     children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading, error, offline and sample states of a resource around its content. */
 export function ResourceView<Data extends object>({
     resource,
-    skeletonRowCount,
+    isCompact,
     children,
 }: ResourceViewProps<Data>): ReactElement {
     const { t } = useTranslation();
@@ -71,10 +72,11 @@ export function ResourceView<Data extends object>({
         );
     }
     if (status !== 'failed' || isRetrying) {
-        return <Skeleton rowCount={skeletonRowCount} />;
+        return <Skeleton rowCount={isCompact ? 3 : 5} />;
     }
+    const ErrorView = isCompact ? Banner : EmptyState;
     return (
-        <EmptyState
+        <ErrorView
             icon="cloud-off-outline"
             title={t('loadFailedTitle')}
             message={t('loadFailedMessage')}

@@ -54,7 +54,7 @@ function Header({ title, headerActions }: HeaderProps): ReactElement {
                 />
             )}
             <AppText
-                variant={isTabHome ? 'title' : 'section'}
+                variant={isTabHome ? 'title' : 'header'}
                 role="heading"
                 numberOfLines={2}
                 style={layout.fill}

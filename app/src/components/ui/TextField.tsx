@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ComponentType, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -10,13 +10,19 @@ import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Sheet';
 import { useControlStyles, useLayoutStyles } from './style';
 
-function Input(inputProps: TextInputProps): ReactElement {
+interface InputProps extends TextInputProps {
+    ref?: Ref<TextInput>;
+}
+
+function Input(inputProps: InputProps): ReactElement {
     const theme = useTheme();
     const styles = useControlStyles();
-    const InputComponent = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+    const InputComponent = useContext(IsInSheetContext)
+        ? (BottomSheetTextInput as ComponentType<InputProps>)
+        : TextInput;
     return (
         <InputComponent
-            maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme, 'body')}
+            maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme, 'input')}
             placeholderTextColor={theme.colors.secondaryText}
             style={styles.input}
             {...inputProps}
@@ -24,7 +30,7 @@ function Input(inputProps: TextInputProps): ReactElement {
     );
 }
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends InputProps {
     label: string;
     /** Fixed text before the value, such as a country code. */
     prefix?: string;
@@ -48,7 +54,11 @@ export function TextField({
             <View
                 style={[styles.field, styles.outlinedField, Boolean(error) && styles.invalidField]}
             >
-                {prefix ? <AppText color="secondaryText">{prefix}</AppText> : null}
+                {prefix ? (
+                    <AppText variant="input" color="secondaryText">
+                        {prefix}
+                    </AppText>
+                ) : null}
                 <Input aria-label={label} {...inputProps} />
             </View>
             {error ? (

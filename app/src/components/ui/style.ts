@@ -218,7 +218,7 @@ export const useControlStyles = createStyles((theme) => ({
     invalidField: { borderColor: theme.colors.dangerText },
     // A line height misaligns the text of a single-line input on iOS.
     input: {
-        ...getTextStyle(theme, 'body'),
+        ...getTextStyle(theme, 'input'),
         lineHeight: undefined,
         flex: 1,
         minWidth: 0,
