@@ -31,12 +31,14 @@ import { useStyles } from './style';
 const OVERSCAN_PT = 80;
 
 interface MovingLayerProps {
+    overscan: number;
     drawnViewport: Viewport;
     liveCamera: SharedValue<Camera>;
 }
 
 /** Moves and scales a finished drawing to follow `liveCamera`, on the UI thread. */
 function MovingLayer({
+    overscan,
     drawnViewport,
     liveCamera,
     children,
@@ -53,12 +55,18 @@ function MovingLayer({
             ],
         };
     });
-    const frame = { left: -OVERSCAN_PT, top: -OVERSCAN_PT, width, height };
+    const frame = { left: -overscan, top: -overscan, width, height };
     return (
         <Animated.View style={[useStyles().drawing, frame, transformStyle]}>
             {children}
         </Animated.View>
     );
+}
+
+interface DraggableTerrainMapProps extends MapViewProps {
+    /** A map that receives no gestures needs no overscan, so its labels stay whole. */
+    isPreview?: boolean;
+    topInset?: number;
 }
 
 /** The map without tiles. A drag or a pinch moves the drawing, which is redrawn when it ends. */
@@ -71,17 +79,20 @@ export function DraggableTerrainMap({
     circle,
     onDrag,
     onCameraChange,
-}: MapViewProps): ReactElement {
+    isPreview,
+    topInset,
+}: DraggableTerrainMapProps): ReactElement {
+    const overscan = isPreview ? 0 : OVERSCAN_PT;
     const { width, height } = size;
     const liveCamera = useSharedValue(initialCamera);
     const [drawnCamera, setDrawnCamera] = useState(initialCamera);
     const drawnViewport = useMemo(
         () => ({
             ...drawnCamera,
-            width: width + 2 * OVERSCAN_PT,
-            height: height + 2 * OVERSCAN_PT,
+            width: width + 2 * overscan,
+            height: height + 2 * overscan,
         }),
-        [drawnCamera, width, height],
+        [drawnCamera, width, height, overscan],
     );
 
     useImperativeHandle(ref, () => ({
@@ -128,6 +139,7 @@ export function DraggableTerrainMap({
                 {/* The key mounts a new drawing and its transform in one frame, without a jump. */}
                 <MovingLayer
                     key={JSON.stringify(drawnCamera)}
+                    overscan={overscan}
                     drawnViewport={drawnViewport}
                     liveCamera={liveCamera}
                 >
@@ -137,6 +149,7 @@ export function DraggableTerrainMap({
                         markers={markers}
                         circle={circle}
                         hasPeakLabels
+                        topInset={topInset && topInset + overscan}
                     />
                 </MovingLayer>
             </View>

@@ -1,8 +1,7 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
 
 import {
     calculateElevationRange,
@@ -32,12 +31,13 @@ interface PlotProps {
 function Plot({ samples, axis, lengthM, width }: PlotProps): ReactElement {
     const { colors } = useTheme();
     const pointsPerMetre = (CHART_HEIGHT - 2 * PLOT_MARGIN) / (axis.maxM - axis.minM);
-    const points = reduceSamples(samples, MAX_PLOTTED_SAMPLE_COUNT).map(
-        ({ distanceM, elevationM }): [number, number] => [
+    const points = reduceSamples(samples, MAX_PLOTTED_SAMPLE_COUNT).flatMap(
+        ({ distanceM, elevationM }) => [
             (distanceM / lengthM) * width,
             PLOT_MARGIN + (axis.maxM - elevationM) * pointsPerMetre,
         ],
     );
+    const areaPoints = [...points, width, CHART_HEIGHT, points[0], CHART_HEIGHT];
     return (
         <Svg width={width} height={CHART_HEIGHT}>
             {[PLOT_MARGIN, CHART_HEIGHT - PLOT_MARGIN].map((y) => (
@@ -50,18 +50,9 @@ function Plot({ samples, axis, lengthM, width }: PlotProps): ReactElement {
                     strokeDasharray="3 4"
                 />
             ))}
-            <Path
-                d={
-                    area()
-                        .curve(curveMonotoneX)
-                        .y0(CHART_HEIGHT)
-                        .y1(([, y]) => y)(points) ?? ''
-                }
-                fill={colors.link}
-                fillOpacity={0.16}
-            />
-            <Path
-                d={line().curve(curveMonotoneX)(points) ?? ''}
+            <Polygon points={areaPoints.join(' ')} fill={colors.link} fillOpacity={0.16} />
+            <Polyline
+                points={points.join(' ')}
                 fill="none"
                 stroke={colors.link}
                 strokeWidth={2}

@@ -69,6 +69,8 @@ interface MapDrawingProps {
     markers: readonly MapMarker[];
     circle?: MapCircle | null;
     hasPeakLabels: boolean;
+    /** The height at the top that gets no labels, such as that of the status bar. */
+    topInset?: number;
 }
 
 /** The layers of one viewport, which fill a parent of the viewport's size. */
@@ -78,6 +80,7 @@ export function MapDrawing({
     markers,
     circle,
     hasPeakLabels,
+    topInset = 0,
 }: MapDrawingProps): ReactElement {
     const styles = useStyles();
     const { terrain } = useTerrain(viewport);
@@ -106,6 +109,7 @@ export function MapDrawing({
                         <PeakLabels
                             terrain={terrain}
                             viewport={viewport}
+                            topInset={topInset}
                             listObstacles={() => [
                                 ...[...new Set(strokes.map((stroke) => stroke.coordinates))].flat(),
                                 ...markers,

@@ -16,12 +16,18 @@ const OBSTACLE_SPACING_PT = 6;
 interface PeakLabelsProps {
     terrain: Terrain;
     viewport: Viewport;
+    topInset: number;
     /** The coordinates that labels avoid. A change alone does not move the labels. */
     listObstacles: () => Coordinate[];
 }
 
 export const PeakLabels = memo(
-    function PeakLabels({ terrain, viewport, listObstacles }: PeakLabelsProps): ReactElement {
+    function PeakLabels({
+        terrain,
+        viewport,
+        topInset,
+        listObstacles,
+    }: PeakLabelsProps): ReactElement {
         const { colors } = useTheme();
         const obstacles = thinPoints(
             listObstacles().map((coordinate) => projectToScreen(coordinate, viewport)),
@@ -34,25 +40,26 @@ export const PeakLabels = memo(
         ];
         return (
             <G strokeLinejoin="round">
-                {placePeakLabels(terrain.peaks, viewport, obstacles).map(({ name, point, side }) =>
-                    passes.map((paint, passIndex) => (
-                        <G
-                            key={`${point.x},${point.y},${passIndex}`}
-                            transform={`translate(${point.x} ${point.y})`}
-                            {...paint}
-                        >
-                            <Path d={SUMMIT_PATH} />
-                            <Text
-                                x={side === 'right' ? PEAK_TEXT_OFFSET : -PEAK_TEXT_OFFSET}
-                                y={BASELINE_OFFSET}
-                                textAnchor={side === 'right' ? 'start' : 'end'}
-                                fontFamily={FONT_FAMILY}
-                                fontSize={PEAK_FONT_SIZE}
+                {placePeakLabels(terrain.peaks, viewport, obstacles, topInset).map(
+                    ({ name, point, side }) =>
+                        passes.map((paint, passIndex) => (
+                            <G
+                                key={`${point.x},${point.y},${passIndex}`}
+                                transform={`translate(${point.x} ${point.y})`}
+                                {...paint}
                             >
-                                {name}
-                            </Text>
-                        </G>
-                    )),
+                                <Path d={SUMMIT_PATH} />
+                                <Text
+                                    x={side === 'right' ? PEAK_TEXT_OFFSET : -PEAK_TEXT_OFFSET}
+                                    y={BASELINE_OFFSET}
+                                    textAnchor={side === 'right' ? 'start' : 'end'}
+                                    fontFamily={FONT_FAMILY}
+                                    fontSize={PEAK_FONT_SIZE}
+                                >
+                                    {name}
+                                </Text>
+                            </G>
+                        )),
                 )}
             </G>
         );

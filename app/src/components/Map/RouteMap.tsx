@@ -27,7 +27,8 @@ import { usePinMarkers, type PinOptions } from './usePinMarkers';
 import { useTerrain } from './useTerrain';
 import { useTileOverlay } from './useTileOverlay';
 
-const FIT_MARGIN_PT = 32;
+const FIT_MARGIN_PT = 24;
+const BUTTON_PITCH = MIN_TOUCH_SIZE + SPACING.sm;
 const POSITION_DOT_SIZE = 22;
 /** Below this uncovered height, the zoom buttons would crowd the map. */
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 5 * MIN_TOUCH_SIZE + SPACING.xl;
@@ -41,6 +42,8 @@ export interface RouteMapProps extends MapContent, PinOptions {
     isFollowingInitially?: boolean;
     /** Defaults to the route, or else the other routes and `pins`. A new extent refits the map. */
     fitTo?: readonly Coordinate[];
+    /** When given, a map that the user has moved refits for a new key, and not for a new extent. */
+    fitKey?: string;
     /** The heights that a banner or a panel covers. */
     insets?: { top?: number; bottom?: number };
     /** Buttons above the map's own. */
@@ -67,15 +70,20 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
     const { colors, isDark } = useTheme();
     const { TileMap } = useViewGateways().map;
 
+    const isPreview = onExpand !== undefined;
+    const hasZoomButtons = !isPreview && size.height - top - bottom >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+    const buttonCount = 1 + (hasZoomButtons ? 2 : 0) + (props.controls ? 1 : 0);
     const [mapCamera, mapRef] = useMapCamera({
         extent: useFitExtent(props),
+        fitKey: props.fitKey,
         size,
         padding: {
             left: FIT_MARGIN_PT,
             top: top + FIT_MARGIN_PT,
-            right: FIT_MARGIN_PT + (onExpand ? 0 : MIN_TOUCH_SIZE),
-            bottom: bottom + FIT_MARGIN_PT,
+            right: FIT_MARGIN_PT,
+            bottom: bottom + FIT_MARGIN_PT + SPACING.sm,
         },
+        buttonsSize: { width: BUTTON_PITCH, height: buttonCount * BUTTON_PITCH },
         position,
         isFollowingInitially: props.isFollowingInitially ?? false,
     });
@@ -102,8 +110,8 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
     return (
         <>
             <View
-                aria-hidden={onExpand !== undefined}
-                style={onExpand ? styles.decoration : StyleSheet.absoluteFill}
+                aria-hidden={isPreview}
+                style={isPreview ? styles.decoration : StyleSheet.absoluteFill}
             >
                 {tileOverlay ? (
                     // iOS cannot leave offline mode in place, and marker images follow the theme.
@@ -115,7 +123,12 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
                         backgroundColor={colors.land}
                     />
                 ) : (
-                    <DraggableTerrainMap ref={mapRef} {...viewProps} />
+                    <DraggableTerrainMap
+                        ref={mapRef}
+                        {...viewProps}
+                        isPreview={isPreview}
+                        topInset={top}
+                    />
                 )}
             </View>
             {onExpand && (
@@ -151,7 +164,7 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
                     <MapButtons
                         mapCamera={mapCamera}
                         hasPosition={position !== null}
-                        hasZoomButtons={size.height - top - bottom >= MIN_HEIGHT_FOR_ZOOM_BUTTONS}
+                        hasZoomButtons={hasZoomButtons}
                     />
                 )}
             </View>

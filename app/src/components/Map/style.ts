@@ -63,6 +63,13 @@ export const useStyles = createStyles(({ colors }) => ({
         gap: SPACING.sm,
         pointerEvents: 'box-none',
     },
+    card: {
+        position: 'absolute',
+        left: PAGE_MARGIN,
+        right: PAGE_MARGIN,
+        borderRadius: RADIUS.card,
+        boxShadow: '0 2px 10px #00000033',
+    },
     credits: {
         position: 'absolute',
         left: SPACING.sm,

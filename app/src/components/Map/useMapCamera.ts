@@ -7,7 +7,7 @@ import {
     calculatePaddingOffset,
     centerCamera,
     clampZoom,
-    fitCamera,
+    fitCameraAroundCorner,
     projectToWorld,
     zoomCamera,
     type Camera,
@@ -22,8 +22,12 @@ type CameraMode = { kind: 'fit' } | { kind: 'follow'; zoom: number } | { kind: '
 interface MapCameraOptions {
     /** The world box that the `fit` mode shows. Null shows the position, or else Hong Kong. */
     extent: Box | null;
+    /** A change returns a moved map to the `fit` mode. Defaults to the value of `extent`. */
+    fitKey?: string;
     size: Size;
     padding: Padding;
+    /** The area that buttons cover at the bottom right. */
+    buttonsSize: Size;
     position: Coordinate | null;
     isFollowingInitially: boolean;
 }
@@ -43,8 +47,10 @@ export interface MapCamera {
 /** The camera fits an extent or follows the user's position, until the user moves the map. */
 export function useMapCamera({
     extent,
+    fitKey = JSON.stringify(extent),
     size,
     padding,
+    buttonsSize,
     position,
     isFollowingInitially,
 }: MapCameraOptions): [MapCamera, RefObject<MapViewHandle | null>] {
@@ -55,13 +61,17 @@ export function useMapCamera({
     const targetCamera =
         mode.kind === 'follow' && position
             ? centerCamera(projectToWorld(position), mode.zoom, padding)
-            : fitCamera(extent ?? calculateExtent(position ? [position] : []), size, padding);
+            : fitCameraAroundCorner(
+                  extent ?? calculateExtent(position ? [position] : []),
+                  size,
+                  padding,
+                  buttonsSize,
+              );
     const [camera, setCamera] = useState(targetCamera);
 
-    const extentKey = JSON.stringify(extent);
-    const [previousExtentKey, setPreviousExtentKey] = useState(extentKey);
-    if (extentKey !== previousExtentKey) {
-        setPreviousExtentKey(extentKey);
+    const [previousFitKey, setPreviousFitKey] = useState(fitKey);
+    if (fitKey !== previousFitKey) {
+        setPreviousFitKey(fitKey);
         if (mode.kind === 'free') {
             setMode({ kind: 'fit' });
         }

@@ -1,22 +1,24 @@
 import { createElevationProfile, reduceSamples } from './elevationProfile';
 
-it('measures distance along the lines and not across a gap', () => {
-    // 0.01° of latitude is 1,112 m.
-    const samples = createElevationProfile({
-        type: 'MultiLineString',
-        coordinates: [
-            [
-                [114, 22.3, 10],
-                [114, 22.31, 20],
+it('spreads the published length over the lines and not over a gap', () => {
+    const samples = createElevationProfile(
+        {
+            type: 'MultiLineString',
+            coordinates: [
+                [
+                    [114, 22.3, 10],
+                    [114, 22.31, 20],
+                ],
+                [
+                    [114, 22.4, 30],
+                    [114, 22.41, 40],
+                ],
             ],
-            [
-                [114, 22.4, 30],
-                [114, 22.41, 40],
-            ],
-        ],
-    });
+        },
+        3000,
+    );
 
-    expect(samples.map(({ distanceM }) => Math.round(distanceM))).toEqual([0, 1112, 1112, 2224]);
+    expect(samples.map(({ distanceM }) => Math.round(distanceM))).toEqual([0, 1500, 1500, 3000]);
 });
 
 it('has no samples for a path without elevations', () => {
@@ -25,7 +27,7 @@ it('has no samples for a path without elevations', () => {
         [114, 22.31],
     ];
 
-    expect(createElevationProfile({ type: 'LineString', coordinates })).toEqual([]);
+    expect(createElevationProfile({ type: 'LineString', coordinates }, 1000)).toEqual([]);
 });
 
 it('reduces a long profile and keeps its ends', () => {

@@ -11,8 +11,11 @@ export interface ElevationRange {
     maxM: number;
 }
 
-/** Skips positions without an elevation. The gaps between lines add no distance. */
-export function createElevationProfile(path: Path): ElevationSample[] {
+/**
+ * Skips positions without an elevation. The gaps between lines add no distance. A simplified path
+ * is shorter than the route, so distances are scaled to end at `publishedLengthM`, if given.
+ */
+export function createElevationProfile(path: Path, publishedLengthM?: number): ElevationSample[] {
     const samples: ElevationSample[] = [];
     let distanceM = 0;
     for (const line of getPathLines(path)) {
@@ -26,7 +29,8 @@ export function createElevationProfile(path: Path): ElevationSample[] {
             }
         }
     }
-    return samples;
+    const scale = publishedLengthM && distanceM > 0 ? publishedLengthM / distanceM : 1;
+    return samples.map((sample) => ({ ...sample, distanceM: sample.distanceM * scale }));
 }
 
 export function calculateElevationRange(samples: readonly ElevationSample[]): ElevationRange {

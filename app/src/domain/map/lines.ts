@@ -10,13 +10,27 @@ export const convertPathToLines = memoizeByReference((path: Path): Line[] =>
     getPathLines(path).map((line) => line.map(convertToCoordinate)),
 );
 
-/** The schema of a path guarantees a first position. */
-export function getPathStart(path: Path): Coordinate {
-    const position = getPathLines(path)[0]?.[0];
+/** The vertex at `fraction` (0 to 1) of the way through the path's vertices. */
+function getPathVertex(path: Path, fraction: number): Coordinate {
+    const positions = path.type === 'LineString' ? path.coordinates : path.coordinates.flat();
+    const position = positions[Math.round(fraction * (positions.length - 1))];
     if (!position) {
         throw new RangeError(`path must have a position, received ${JSON.stringify(path)}`);
     }
     return convertToCoordinate(position);
+}
+
+export function getPathStart(path: Path): Coordinate {
+    return getPathVertex(path, 0);
+}
+
+/** Where a route's pin goes. Routes often share a start, but seldom a middle. */
+export function getPathMidpoint(path: Path): Coordinate {
+    return getPathVertex(path, 0.5);
+}
+
+export function getPathFinish(path: Path): Coordinate {
+    return getPathVertex(path, 1);
 }
 
 const chunksByFirstPoint = new WeakMap<Coordinate, Line>();

@@ -6,7 +6,7 @@ import { doBoxesOverlap, doesBoxContain } from './plane';
 import { projectToWorld } from './viewport';
 
 const CENTER = projectToWorld({ lat: 22.35, lng: 114.1 });
-const VIEWPORT = { center: CENTER, zoom: 10, width: 400, height: 400 };
+const VIEWPORT = { center: CENTER, zoom: 11, width: 400, height: 400 };
 
 const peaksArbitrary = fc.array(
     fc.record({

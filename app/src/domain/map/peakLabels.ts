@@ -16,6 +16,8 @@ export const PEAK_FONT_SIZE = 11;
 /** The distance from the summit to the start of its name. */
 export const PEAK_TEXT_OFFSET = 8;
 
+/** Further out, a name would cover a whole district. */
+const MIN_LABEL_ZOOM = 11;
 const LABEL_SPACING_PT = 14;
 const EDGE_MARGIN_PT = 4;
 /** One label for each square of this side keeps the map legible. */
@@ -48,9 +50,16 @@ export function placePeakLabels(
     peaks: readonly Peak[],
     viewport: Viewport,
     obstacles: readonly Point[] = [],
+    topInset = 0,
 ): PeakLabel[] {
-    const { width, height } = viewport;
-    const viewBox = expandBox({ left: 0, top: 0, right: width, bottom: height }, -EDGE_MARGIN_PT);
+    const { width, height, zoom } = viewport;
+    if (zoom < MIN_LABEL_ZOOM) {
+        return [];
+    }
+    const viewBox = expandBox(
+        { left: 0, top: topInset, right: width, bottom: height },
+        -EDGE_MARGIN_PT,
+    );
     const maxLabelCount = Math.ceil((width * height) / SQUARE_SIDE_PER_LABEL_PT ** 2);
     const obstacleBoxes = obstacles.map((point) => createBoxAround(point, EDGE_MARGIN_PT));
     const labels: PeakLabel[] = [];

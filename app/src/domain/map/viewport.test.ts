@@ -9,6 +9,7 @@ import {
     calculateExtent,
     calculateMetresPerPoint,
     fitCamera,
+    fitCameraAroundCorner,
     MAX_FIT_ZOOM,
     MAX_ZOOM,
     panCamera,
@@ -94,6 +95,14 @@ describe('fitCamera', () => {
 
         expect([center.x, center.y, zoom].every(Number.isFinite)).toBe(true);
     });
+});
+
+it('fits a wide extent above a covered corner, at the full width', () => {
+    const extent = calculateExtent([PEAK, { ...PEAK, lng: 114.25 }]);
+
+    const camera = fitCameraAroundCorner(extent, SIZE, PADDING, { width: 50, height: 150 });
+
+    expect(camera.zoom).toBe(fitCamera(extent, SIZE, PADDING).zoom);
 });
 
 it('moves the content with a pan', () => {

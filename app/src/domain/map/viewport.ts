@@ -133,3 +133,15 @@ export function fitCamera(extent: Box, size: Size, padding: Padding): Camera {
     const zoom = Math.min(MAX_FIT_ZOOM, clampZoom(Math.log2(scale / WORLD_WIDTH_AT_ZOOM_0)));
     return centerCamera({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, padding);
 }
+
+/** Fits `extent` beside or above a covered bottom-right `corner`, whichever shows it larger. */
+export function fitCameraAroundCorner(
+    extent: Box,
+    size: Size,
+    padding: Padding,
+    corner: Size,
+): Camera {
+    const beside = fitCamera(extent, size, { ...padding, right: padding.right + corner.width });
+    const above = fitCamera(extent, size, { ...padding, bottom: padding.bottom + corner.height });
+    return above.zoom >= beside.zoom ? above : beside;
+}
