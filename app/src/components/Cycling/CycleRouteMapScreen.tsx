@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCollection } from '../../providers/useCollection';
+import { useSelection } from '../Map/useSelection';
+import { FullScreenMap } from '../Trails/FullScreenMap';
+import { MissingRouteScreen } from '../Trails/MissingRouteScreen';
+import type { ScreenProps } from '../ui';
+import { ParkingCard } from './ParkingCard';
+import { useParkingPins } from './useParkingPins';
+
+export function CycleRouteMapScreen({
+    route: { params },
+}: ScreenProps<'CycleRouteMap'>): ReactElement {
+    const { t } = useTranslation('cycling');
+    const routes = useCollection('cycle-routes');
+    const sites = useCollection('parking').items;
+    const clusteredPins = useParkingPins(sites);
+    const [selectedSite, selectionProps] = useSelection(sites);
+    const route = routes.items.find(({ id }) => id === params.routeId);
+    if (!route) {
+        return <MissingRouteScreen title={t('title')} collection={routes} />;
+    }
+    return (
+        <FullScreenMap
+            route={route.path}
+            clusteredPins={clusteredPins}
+            attribution={routes.data?.attribution}
+            card={selectedSite && <ParkingCard site={selectedSite} />}
+            {...selectionProps}
+        />
+    );
+}

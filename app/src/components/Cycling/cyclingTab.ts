@@ -1,0 +1,4 @@
+export interface CyclingTabProps {
+    isMapShown: boolean;
+    onShowMap: () => void;
+}
