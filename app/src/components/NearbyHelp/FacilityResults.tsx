@@ -3,18 +3,18 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { EMERGENCY_NUMBER } from '../../domain/links';
 import { sortFacilitiesByDistance } from '../../domain/nearbyFacilities';
 import { useCollection } from '../../providers/useCollection';
+import { EmergencyCallButton } from '../Helplines/EmergencyCallButton';
 import {
     AppText,
-    Banner,
     CardList,
     Chip,
     ChipRow,
     EmptyState,
     ResourceView,
-    useLinks,
+    SampleDataNotice,
+    useLayoutStyles,
     type IconName,
 } from '../ui';
 import { FacilityCard } from './FacilityCard';
@@ -42,25 +42,13 @@ export function FacilityResults({
     coordinate,
     isMapShown,
 }: FacilityResultsProps): ReactElement {
-    const { t } = useTranslation(['info', 'common']);
-    const { callNumber } = useLinks();
+    const { t } = useTranslation('info');
+    const layout = useLayoutStyles();
     const facilities = useCollection('facilities');
     const [type, setType] = useState<FacilityType>('ae');
     const results = useMemo(
         () => sortFacilitiesByDistance(facilities.items, type, coordinate),
         [facilities.items, type, coordinate],
-    );
-    const emergencyAction = {
-        label: t('common:call999'),
-        onPress: () => callNumber(EMERGENCY_NUMBER),
-    };
-    const emergencyBanner = (
-        <Banner
-            icon="ambulance"
-            tone="danger"
-            title={t('nearby.emergency')}
-            action={emergencyAction}
-        />
     );
     // A new key returns the list to its top and refits the map.
     const searchKey = `${type} ${origin.districtId}`;
@@ -68,25 +56,36 @@ export function FacilityResults({
     function renderResults(): ReactElement {
         if (results.length === 0) {
             return (
-                <ScrollView>
-                    <EmptyState
-                        icon={TYPE_ICONS[type]}
-                        title={t(type === 'firstAid' ? 'nearby.noFirstAid' : 'nearby.noFacilities')}
-                        message={t('nearby.noFacilitiesHint')}
-                        action={emergencyAction}
-                    />
+                <ScrollView contentContainerStyle={layout.column}>
+                    <EmergencyCallButton />
+                    <ResourceView resource={facilities}>
+                        {() => (
+                            <EmptyState
+                                icon={TYPE_ICONS[type]}
+                                title={t(
+                                    type === 'firstAid'
+                                        ? 'nearby.noFirstAid'
+                                        : 'nearby.noFacilities',
+                                )}
+                                message={t('nearby.noFacilitiesHint')}
+                            />
+                        )}
+                    </ResourceView>
                 </ScrollView>
             );
         }
         if (isMapShown) {
             return (
-                <FacilityMap
-                    key={searchKey}
-                    results={results}
-                    origin={coordinate}
-                    fix={origin.fix}
-                    attribution={facilities.data?.attribution}
-                />
+                <>
+                    {facilities.data?.isSample && <SampleDataNotice />}
+                    <FacilityMap
+                        key={searchKey}
+                        results={results}
+                        origin={coordinate}
+                        fix={origin.fix}
+                        attribution={facilities.data?.attribution}
+                    />
+                </>
             );
         }
         return (
@@ -98,8 +97,12 @@ export function FacilityResults({
                 onRefresh={facilities.refresh}
                 header={
                     <>
-                        {emergencyBanner}
-                        <AppText variant="secondary">{t(`nearby.about.${type}`)}</AppText>
+                        <EmergencyCallButton />
+                        <ResourceView resource={facilities}>
+                            {() => (
+                                <AppText variant="secondary">{t(`nearby.about.${type}`)}</AppText>
+                            )}
+                        </ResourceView>
                     </>
                 }
             />
@@ -120,8 +123,7 @@ export function FacilityResults({
                 ))}
             </ChipRow>
             <OriginRow origin={origin} />
-            {facilities.data === null && emergencyBanner}
-            <ResourceView resource={facilities}>{renderResults}</ResourceView>
+            {renderResults()}
         </>
     );
 }

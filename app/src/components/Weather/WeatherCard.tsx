@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { classifyWarning } from '../../domain/weather/warningKind';
 import type { WarningReport } from '../../domain/weather/weatherReport';
-import { LEVEL_APPEARANCES } from '../Alerts/appearance';
+import { LEVEL_APPEARANCES, type AlertColors } from '../Alerts/appearance';
 import { AppText, Icon, SampleDataNotice, Touchable, useLayoutStyles } from '../ui';
 import { WARNING_APPEARANCES } from './appearance';
 import { CurrentConditions } from './CurrentConditions';
@@ -16,6 +16,11 @@ import { WarningStrip } from './WarningStrip';
 import { WeatherPanel } from './WeatherPanel';
 
 const MAX_WARNING_COUNT = 2;
+const UNCERTAINTY_COLORS: AlertColors = {
+    background: 'warningTile',
+    foreground: 'warningText',
+    border: 'warningTile',
+};
 
 function WarningSummary({ report }: { report: WarningReport }): ReactElement {
     const { t } = useTranslation('weather');
@@ -44,7 +49,12 @@ function WarningSummary({ report }: { report: WarningReport }): ReactElement {
                 />
             )}
             {uncertainty && (
-                <WarningStrip icon="help-circle-outline" label={uncertainty.title} hasChevron />
+                <WarningStrip
+                    icon="help-circle-outline"
+                    label={uncertainty.title}
+                    colors={UNCERTAINTY_COLORS}
+                    hasChevron
+                />
             )}
             {!uncertainty && report.warnings.length === 0 && (
                 <WarningStrip icon="check-circle-outline" label={t('noWarnings')} hasChevron />

@@ -1,8 +1,10 @@
+import type { DistrictId } from '@waypost/common';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WarningReport } from '../../domain/weather/weatherReport';
 import { useAppSelector } from '../../store/useAppSelector';
+import { LocationPrompt } from '../Location/LocationPrompt';
 import {
     AppText,
     Banner,
@@ -46,8 +48,14 @@ export function WeatherScreen(): ReactElement {
     const updateSettings = useUpdateSettings();
     const chosenDistrictId = useAppSelector((state) => state.settings.districtId);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [hasChosenLocation, setHasChosenLocation] = useState(false);
     const { nowMs } = resource;
     const districtName = getDistrictName(resource.districtId);
+
+    function chooseDistrict(districtId: DistrictId | null): void {
+        setHasChosenLocation(districtId === null);
+        updateSettings({ districtId });
+    }
 
     return (
         <Screen title={t('title')} onRefresh={resource.refresh}>
@@ -60,6 +68,7 @@ export function WeatherScreen(): ReactElement {
                     onPress={() => setIsSheetOpen(true)}
                 />
             </ChipRow>
+            {hasChosenLocation && <LocationPrompt message={t('locationReason')} />}
             <ResourceView resource={resource}>
                 {(weather) => (
                     <>
@@ -96,7 +105,7 @@ export function WeatherScreen(): ReactElement {
                 isOpen={isSheetOpen}
                 onClose={() => setIsSheetOpen(false)}
                 value={chosenDistrictId}
-                onChange={(districtId) => updateSettings({ districtId })}
+                onChange={chooseDistrict}
             />
         </Screen>
     );

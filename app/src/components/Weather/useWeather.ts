@@ -5,6 +5,7 @@ import { createWarningReport, type WarningReport } from '../../domain/weather/we
 import { useServices } from '../../providers/ServicesProvider';
 import type { Resource } from '../../providers/useCollection';
 import { useNow } from '../../providers/useNow';
+import { canLocate } from '../../services/location/location.service';
 import { useAppSelector } from '../../store/useAppSelector';
 
 export interface WeatherResource extends Resource<Weather> {
@@ -19,7 +20,16 @@ export interface WeatherResource extends Resource<Weather> {
 export function useWeather(): WeatherResource {
     const { weather } = useServices();
     const weatherState = useAppSelector((state) => state.weather);
+    const isFollowingLocation = useAppSelector(
+        (state) => state.settings.districtId === null && canLocate(state.locationService.access),
+    );
     const nowMs = useNow();
+
+    useEffect(() => {
+        if (isFollowingLocation) {
+            void weather.locateDistrict();
+        }
+    }, [weather, isFollowingLocation]);
 
     useEffect(() => {
         void weather.refreshIfDue();

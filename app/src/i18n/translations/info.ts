@@ -81,7 +81,6 @@ export const info = defineTranslations({
         '郊野公園管理站。到達時未必有人當值。',
         '郊野公园管理站。到达时未必有人当值。',
     ],
-    'nearby.emergency': ['Life in danger?', '有生命危險？', '有生命危险？'],
     'nearby.fromPosition': ['From your position', '由你的位置起計', '由你的位置算起'],
     'nearby.fromOldPosition': [
         'From where you were {{age}}',
@@ -109,9 +108,9 @@ export const info = defineTranslations({
         '这里只列出香港的设施。当地紧急电话可在“SOS”标签页查看。',
     ],
     'nearby.locationReason': [
-        'Your location sorts these places by distance. It stays on your phone.',
-        '位置用於按距離排列設施，只會留在你的手機內。',
-        '位置用于按距离排列设施，只会留在你的手机内。',
+        'With your location, the nearest places come first.',
+        '取得你的位置後，最近的設施會排在最前。',
+        '取得你的位置后，最近的设施会排在最前。',
     ],
     'nearby.noFirstAid': [
         'We have no list of first aid stations',

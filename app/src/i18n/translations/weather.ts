@@ -10,6 +10,11 @@ export const weather = defineTranslations({
         '可能有警告生效，請連接互聯網查看。',
         '可能有警告生效，请连接互联网查看。',
     ],
+    locationReason: [
+        'With your location, the weather follows the district that you are in.',
+        '取得你的位置後，會顯示你所在地區的天氣。',
+        '取得你的位置后，会显示你所在地区的天气。',
+    ],
     noObservation: ['No current reading', '暫無觀測資料', '暂无观测资料'],
     humidity: ['Humidity {{value}}%', '濕度 {{value}}%', '湿度 {{value}}%'],
     observedAgo: ['Measured {{age}}', '{{age}}錄得', '{{age}}录得'],

@@ -35,6 +35,16 @@ describe('WeatherService', () => {
         expect(getWeather(phone)?.district).toBe('tai-po');
     });
 
+    it('requests a fix to find the district when there is none', async () => {
+        const phone = await launchPhone();
+        await phone.gateways.location.setPosition({ lat: 22.445, lng: 114.023 });
+
+        await phone.services.weather.locateDistrict();
+        await flushPromises();
+
+        expect(getWeather(phone)?.district).toBe('yuen-long');
+    });
+
     it('keeps the default district for a fix abroad', async () => {
         const phone = await launchPhone();
 

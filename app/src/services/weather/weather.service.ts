@@ -72,6 +72,14 @@ export class WeatherService {
         }
     }
 
+    /** Requests one fix if the district depends on it and there is none. Never prompts or rejects. */
+    async locateDistrict(): Promise<void> {
+        const { locationService, settings } = this.dependencies;
+        if (settings.state.get().districtId === null && !locationService.state.get().lastFix) {
+            await locationService.getCurrentFix();
+        }
+    }
+
     private updateDistrict(): void {
         const districtId = this.resolveDistrictId();
         if (districtId === this.state.get().districtId) {
