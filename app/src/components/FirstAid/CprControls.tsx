@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { COMPRESSIONS_PER_MINUTE } from '../../domain/compressionBeat';
 import { useGateways } from '../../providers/ServicesProvider';
 import { Metronome } from '../../services/firstAid/metronome';
+import { useTheme } from '../../theme';
 import { EmergencyCallButton } from '../Helplines/EmergencyCallButton';
 import { AppText, Button, Icon, IconButton, useLayoutStyles } from '../ui';
 import { useStyles } from './style';
@@ -35,6 +36,7 @@ export function CprControls(): ReactElement {
     const { t } = useTranslation('firstAid');
     const styles = useStyles();
     const layout = useLayoutStyles();
+    const { isLargeText } = useTheme();
     const gateways = useGateways();
     const [metronome] = useState(() => new Metronome(gateways));
     const { isRunning, isSoundStopped, beatCount } = useSyncExternalStore(
@@ -50,28 +52,25 @@ export function CprControls(): ReactElement {
         <>
             {isRunning && (
                 <View style={styles.beatPanel}>
-                    <BeatLights beatCount={beatCount} />
                     <View style={layout.row}>
-                        <AppText
-                            variant="label"
-                            color="white"
-                            align="center"
-                            aria-live="polite"
-                            style={layout.fill}
-                        >
-                            {isSoundStopped
-                                ? t('metronome.soundStopped')
-                                : t('metronome.rate', { value: COMPRESSIONS_PER_MINUTE })}
-                        </AppText>
+                        <BeatLights beatCount={beatCount} />
                         {isSoundStopped && (
                             <IconButton
-                                icon="volume-high"
-                                color="mint"
+                                icon="volume-off"
+                                color="amber"
                                 label={t('metronome.resumeSound')}
                                 onPress={startMetronome}
                             />
                         )}
                     </View>
+                    {/* At large text sizes, the caption would leave no room for the steps. */}
+                    {!isLargeText && (
+                        <AppText variant="label" color="white" align="center" aria-live="polite">
+                            {isSoundStopped
+                                ? t('metronome.soundStopped')
+                                : t('metronome.rate', { value: COMPRESSIONS_PER_MINUTE })}
+                        </AppText>
+                    )}
                 </View>
             )}
             <View style={styles.actions}>

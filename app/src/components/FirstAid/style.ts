@@ -36,7 +36,7 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         borderRadius: RADIUS.card,
         backgroundColor: colors.teal,
     },
-    beatLights: { flexDirection: 'row', gap: SPACING.sm },
+    beatLights: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
     beatLight: {
         flex: 1,
         height: 40,

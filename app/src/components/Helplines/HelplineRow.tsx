@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useGateways } from '../../providers/ServicesProvider';
 import { formatPhoneNumber } from '../../services/formatter';
+import { useTheme } from '../../theme';
 import { AppText, IconTile, ListRow, showToast, useLinks } from '../ui';
 
 export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement {
     const { t } = useTranslation('info');
     const { linking } = useGateways();
     const { callNumber } = useLinks();
+    const { isLargeText } = useTheme();
     const { channel, group, name, note } = helpline;
     const phone = formatPhoneNumber(helpline.phone);
     const isEmergencyCall = group === 'emergency' && channel === 'call';
@@ -24,10 +26,12 @@ export function HelplineRow({ helpline }: { helpline: Helpline }): ReactElement 
         <ListRow
             title={name}
             trailing={
-                <IconTile
-                    name={channel === 'sms' ? 'message-text' : 'phone'}
-                    tone={isEmergencyCall ? 'danger' : 'neutral'}
-                />
+                !isLargeText && (
+                    <IconTile
+                        name={channel === 'sms' ? 'message-text' : 'phone'}
+                        tone={isEmergencyCall ? 'danger' : 'neutral'}
+                    />
+                )
             }
             onPress={() => (channel === 'sms' ? void openComposer() : callNumber(helpline.phone))}
             accessibilityProps={{

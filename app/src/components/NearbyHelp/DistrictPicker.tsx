@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTheme } from '../../theme';
 import { LocationPrompt } from '../Location/LocationPrompt';
-import { Banner, Chip, SectionHeader } from '../ui';
+import { Banner, Chip, OptionList, SectionHeader } from '../ui';
 import { useDistrictName } from '../Weather/useDistrictName';
 import { useStyles } from './style';
 import type { SearchOrigin } from './useSearchOrigin';
@@ -13,6 +14,7 @@ import type { SearchOrigin } from './useSearchOrigin';
 export function DistrictPicker({ origin }: { origin: SearchOrigin }): ReactElement {
     const { t } = useTranslation('info');
     const styles = useStyles();
+    const { isLargeText } = useTheme();
     const getDistrictName = useDistrictName();
     return (
         <>
@@ -32,15 +34,23 @@ export function DistrictPicker({ origin }: { origin: SearchOrigin }): ReactEleme
                 />
             )}
             <SectionHeader title={t('district.choose')} />
-            <View style={styles.districts}>
-                {DISTRICT_IDS.map((id) => (
-                    <Chip
-                        key={id}
-                        label={getDistrictName(id)}
-                        onPress={() => origin.chooseDistrict(id)}
-                    />
-                ))}
-            </View>
+            {isLargeText ? (
+                <OptionList
+                    options={DISTRICT_IDS.map((id) => ({ value: id, label: getDistrictName(id) }))}
+                    value={origin.districtId}
+                    onChange={origin.chooseDistrict}
+                />
+            ) : (
+                <View style={styles.districts}>
+                    {DISTRICT_IDS.map((id) => (
+                        <Chip
+                            key={id}
+                            label={getDistrictName(id)}
+                            onPress={() => origin.chooseDistrict(id)}
+                        />
+                    ))}
+                </View>
+            )}
             <LocationPrompt message={t('nearby.locationReason')} />
         </>
     );

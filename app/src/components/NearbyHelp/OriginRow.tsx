@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../domain/time';
 import { useFormatter } from '../../providers/useFormatter';
 import { useNow } from '../../providers/useNow';
+import { useTheme } from '../../theme';
 import { AppText, Icon, Touchable, useLayoutStyles } from '../ui';
 import { DistrictSheet } from '../Weather/DistrictSheet';
 import { useDistrictName } from '../Weather/useDistrictName';
@@ -19,6 +20,7 @@ export function OriginRow({ origin }: { origin: SearchOrigin }): ReactElement {
     const layout = useLayoutStyles();
     const formatter = useFormatter();
     const getDistrictName = useDistrictName();
+    const { isLargeText } = useTheme();
     const nowMs = useNow();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -43,9 +45,13 @@ export function OriginRow({ origin }: { origin: SearchOrigin }): ReactElement {
                 <AppText variant="secondary" style={layout.fill}>
                     {describeOrigin()}
                 </AppText>
-                <AppText variant="label" color="link">
-                    {t('common:change')}
-                </AppText>
+                {isLargeText ? (
+                    <Icon name="chevron-down" color="link" />
+                ) : (
+                    <AppText variant="label" color="link">
+                        {t('common:change')}
+                    </AppText>
+                )}
             </Touchable>
             <DistrictSheet
                 isOpen={isSheetOpen}

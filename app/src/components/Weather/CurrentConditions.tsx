@@ -39,19 +39,17 @@ export function CurrentConditions({
 
     return (
         <View>
+            <View style={layout.tightRow}>
+                <Icon name="map-marker" size={16} color="white" />
+                <AppText variant="secondary" color="white" style={layout.fill}>
+                    {heading.filter(Boolean).join(' · ')}
+                </AppText>
+            </View>
             <View style={layout.row}>
-                <View style={layout.fill}>
-                    <View style={layout.tightRow}>
-                        <Icon name="map-marker" size={16} color="white" />
-                        <AppText variant="secondary" color="white" style={layout.fill}>
-                            {heading.filter(Boolean).join(' · ')}
-                        </AppText>
-                    </View>
-                    <AppText variant="figure" color="white" style={styles.temperature}>
-                        {weather.tempC === null ? '—' : `${Math.round(weather.tempC)}°`}
-                    </AppText>
-                </View>
-                {condition && <Icon name={CONDITION_ICONS[condition]} size={72} color="lime" />}
+                <AppText variant="figure" color="white" style={[styles.temperature, layout.fill]}>
+                    {weather.tempC === null ? '—' : `${Math.round(weather.tempC)}°`}
+                </AppText>
+                {condition && <Icon name={CONDITION_ICONS[condition]} size={64} color="lime" />}
             </View>
             <AppText variant="secondary" color="white">
                 {details.filter(Boolean).join(' · ')}

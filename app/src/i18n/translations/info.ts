@@ -57,12 +57,12 @@ export const info = defineTranslations({
     'nearby.type.firstAid': ['First aid stations', '急救站', '急救站'],
     'nearby.type.helpStation': ['Help stations', '求助站', '求助站'],
     'nearby.about.ae': [
-        'Accident and emergency departments. Distances are in a straight line.',
+        'Emergency departments, by direct distance',
         '醫院急症室。所示為直線距離。',
         '医院急症室。所示为直线距离。',
     ],
     'nearby.about.police': [
-        'Police report rooms. Distances are in a straight line.',
+        'Police report rooms, by direct distance',
         '警署報案室。所示為直線距離。',
         '警署报案室。所示为直线距离。',
     ],
