@@ -16,52 +16,27 @@ export function BackBlows(): ReactElement {
             <Ground y={196} />
             <StandingLeg outfit={RESCUER} hipX={102} ankleX={126} />
             <StandingLeg outfit={RESCUER} hipX={100} ankleX={78} />
-            <Arm
-                outfit={RESCUER}
-                joints={[
-                    [122, 48],
-                    [146, 80],
-                    [170, 94],
-                ]}
-            />
-            <Torso
-                outfit={RESCUER}
-                view="profile"
-                joints={[
-                    [116, 42],
-                    [101, 98],
-                ]}
-            />
+            <Arm outfit={RESCUER} shoulder={[122, 48]} elbow={[146, 80]} wrist={[170, 94]} />
+            <Torso outfit={RESCUER} view="profile" shoulders={[116, 42]} hips={[101, 98]} />
             <Head outfit={RESCUER} view="profile" center={[125, 20]} angle={22} />
             <StandingLeg outfit={CASUALTY} hipX={130} ankleX={148} />
             <StandingLeg outfit={CASUALTY} hipX={128} ankleX={120} />
-            <Torso
-                outfit={CASUALTY}
-                view="profile"
-                joints={[
-                    [185, 81],
-                    [131, 99],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="profile" shoulders={[185, 81]} hips={[131, 99]} />
             <Head outfit={CASUALTY} view="profile" center={[208, 80]} angle={78} />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [184, 84],
-                    [190, 116],
-                    [186, 144],
-                ]}
+                shoulder={[184, 84]}
+                elbow={[190, 116]}
+                wrist={[186, 144]}
                 hand={{ pose: 'edge' }}
             />
             <Hand wrist={[169, 103]} color={RESCUER.skin} pose="open" angle={-95} />
             <Target center={[173, 72]} radius={7} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [116, 45],
-                    [145, 50],
-                    [170, 66],
-                ]}
+                shoulder={[116, 45]}
+                elbow={[145, 50]}
+                wrist={[170, 66]}
                 hand={{ pose: 'edge', angle: -28 }}
             />
             <Arrow from={[160, 22]} via={[172, 32]} to={[173, 49]} />
@@ -77,30 +52,19 @@ function FistPosition(): ReactElement {
             <Shape color={CASUALTY.trousers} path="M-19 56H19L20 72H-20Z" />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [-18, 3],
-                    [-27, 34],
-                    [-30, 58],
-                ]}
+                shoulder={[-18, 3]}
+                elbow={[-27, 34]}
+                wrist={[-30, 58]}
                 hand={{ pose: 'edge' }}
             />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [18, 3],
-                    [27, 34],
-                    [30, 58],
-                ]}
+                shoulder={[18, 3]}
+                elbow={[27, 34]}
+                wrist={[30, 58]}
                 hand={{ pose: 'edge' }}
             />
-            <Torso
-                outfit={CASUALTY}
-                view="front"
-                joints={[
-                    [0, 0],
-                    [0, 58],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="front" shoulders={[0, 0]} hips={[0, 58]} />
             <Head outfit={CASUALTY} view="front" center={[0, -22]} />
             <Stroke path="M-14 36Q-7 33 0 24Q7 33 14 36" isDashed />
             <Circle cy={50} r={1.4} fill={COLORS.outline} />
@@ -124,43 +88,25 @@ export function AbdominalThrusts(): ReactElement {
             <Ground y={196} />
             <StandingLeg outfit={RESCUER} hipX={82} ankleX={100} />
             <StandingLeg outfit={RESCUER} hipX={80} ankleX={52} />
-            <Torso
-                outfit={RESCUER}
-                view="profile"
-                joints={[
-                    [96, 44],
-                    [81, 98],
-                ]}
-            />
+            <Torso outfit={RESCUER} view="profile" shoulders={[96, 44]} hips={[81, 98]} />
             <Head outfit={RESCUER} view="profile" center={[102, 21]} angle={12} />
             <StandingLeg outfit={CASUALTY} hipX={108} ankleX={124} />
             <StandingLeg outfit={CASUALTY} hipX={106} ankleX={106} />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [132, 52],
-                    [156, 72],
-                    [176, 90],
-                ]}
+                shoulder={[132, 52]}
+                elbow={[156, 72]}
+                wrist={[176, 90]}
                 hand={{ pose: 'edge' }}
             />
-            <Torso
-                outfit={CASUALTY}
-                view="profile"
-                joints={[
-                    [133, 48],
-                    [108, 99],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="profile" shoulders={[133, 48]} hips={[108, 99]} />
             <Head outfit={CASUALTY} view="profile" center={[147, 29]} angle={35} />
             <Hand wrist={[131, 76]} color={RESCUER.skin} pose="fist" angle={85} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [96, 48],
-                    [98, 80],
-                    [123, 85],
-                ]}
+                shoulder={[96, 48]}
+                elbow={[98, 80]}
+                wrist={[123, 85]}
                 hand={{ pose: 'fist', angle: 0 }}
             />
             <Arrow from={[166, 110]} via={[148, 110]} to={[142, 96]} />
@@ -179,30 +125,19 @@ function SeatedRescuer(): ReactElement {
             <Stroke path="M50 90V198M50 141H92V198" color={COLORS.metal} width={5} />
             <Leg
                 outfit={RESCUER}
-                joints={[
-                    [72, 128],
-                    [128, 147],
-                    [146, 190],
-                ]}
+                hip={[72, 128]}
+                knee={[128, 147]}
+                ankle={[146, 190]}
                 footAngle={0}
             />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [88, 78],
-                    [106, 122],
-                    [143, 137],
-                ]}
+                shoulder={[88, 78]}
+                elbow={[106, 122]}
+                wrist={[143, 137]}
                 hand={{ pose: 'edge', angle: 12 }}
             />
-            <Torso
-                outfit={RESCUER}
-                view="profile"
-                joints={[
-                    [84, 72],
-                    [69, 124],
-                ]}
-            />
+            <Torso outfit={RESCUER} view="profile" shoulders={[84, 72]} hips={[69, 124]} />
             <Head outfit={RESCUER} view="profile" center={[95, 51]} angle={30} />
         </G>
     );
@@ -241,11 +176,9 @@ function InfantChokingAid({ isFaceUp }: { isFaceUp: boolean }): ReactElement {
             <Target center={[134, 110]} radius={6} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [85, 75],
-                    [116, 80],
-                    [134, 104],
-                ]}
+                shoulder={[85, 75]}
+                elbow={[116, 80]}
+                wrist={[134, 104]}
                 hand={{ pose: 'edge', angle: -12 }}
             />
             <Arrow from={[147, 66]} to={[141, 88]} width={3} />

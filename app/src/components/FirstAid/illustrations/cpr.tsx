@@ -13,48 +13,23 @@ export function CprHands(): ReactElement {
     return (
         <G>
             <Shape color={CASUALTY.trousers} path={createSegmentPath([52, 98], [68, 98], 11, 11)} />
-            <Torso
-                outfit={CASUALTY}
-                view="front"
-                joints={[
-                    [60, 40],
-                    [60, 98],
-                ]}
-            />
-            <Arm
-                outfit={CASUALTY}
-                joints={[
-                    [43, 44],
-                    [33, 76],
-                    [31, 104],
-                ]}
-            />
-            <Arm
-                outfit={CASUALTY}
-                joints={[
-                    [77, 44],
-                    [87, 76],
-                    [89, 104],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="front" shoulders={[60, 40]} hips={[60, 98]} />
+            <Arm outfit={CASUALTY} shoulder={[43, 44]} elbow={[33, 76]} wrist={[31, 104]} />
+            <Arm outfit={CASUALTY} shoulder={[77, 44]} elbow={[87, 76]} wrist={[89, 104]} />
             <Head outfit={CASUALTY} view="front" center={[60, 18]} />
             <Target center={[60, 58]} radius={11} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [132, 92],
-                    [92, 73],
-                    [64, 60],
-                ]}
+                shoulder={[132, 92]}
+                elbow={[92, 73]}
+                wrist={[64, 60]}
                 hand={{ pose: 'open', angle: 184 }}
             />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [132, 29],
-                    [92, 45],
-                    [64, 57],
-                ]}
+                shoulder={[132, 29]}
+                elbow={[92, 45]}
+                wrist={[64, 57]}
                 hand={{ pose: 'fist', angle: 174, isFlipped: true }}
             />
         </G>
@@ -68,22 +43,13 @@ function CprSideView(): ReactElement {
             <Stroke path="M-100 152H40" color={COLORS.ground} width={2} />
             <Leg
                 outfit={RESCUER}
-                joints={[
-                    [-50, 98],
-                    [-40, 142],
-                    [-84, 140],
-                ]}
+                hip={[-50, 98]}
+                knee={[-40, 142]}
+                ankle={[-84, 140]}
                 footAngle={150}
                 isFootFlipped
             />
-            <Torso
-                outfit={RESCUER}
-                view="profile"
-                joints={[
-                    [0, 58],
-                    [-47, 94],
-                ]}
-            />
+            <Torso outfit={RESCUER} view="profile" shoulders={[0, 58]} hips={[-47, 94]} />
             <Head outfit={RESCUER} view="profile" center={[19, 44]} angle={55} />
             <Ellipse
                 cx={0}
@@ -99,11 +65,9 @@ function CprSideView(): ReactElement {
             </G>
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [0, 59],
-                    [0, 90],
-                    [0, 119],
-                ]}
+                shoulder={[0, 59]}
+                elbow={[0, 90]}
+                wrist={[0, 119]}
                 hand={{ pose: 'edge', angle: 0 }}
             />
             <Stroke path="M0 59V120" color={COLORS.arrow} width={2} isDashed />
@@ -115,11 +79,11 @@ export function CprPosture(): ReactElement {
     return (
         <G>
             <Ground y={142} />
-            <G x={84}>
+            <G transform="translate(84 0)">
                 <KneelingRescuer />
             </G>
             <SupineCasualty />
-            <G x={84}>
+            <G transform="translate(84 0)">
                 <PressingArms />
             </G>
             <Arrow from={[44, 72]} to={[44, 102]} width={4.5} />
@@ -137,21 +101,17 @@ export function OpenAirway(): ReactElement {
             <Ground y={146} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [104, 66],
-                    [92, 92],
-                    [70, 108],
-                ]}
+                shoulder={[104, 66]}
+                elbow={[92, 92]}
+                wrist={[70, 108]}
                 hand={{ pose: 'twoFingers', angle: 138, isFlipped: true }}
             />
             <SupineCasualty isHeadTilted />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [34, 62],
-                    [14, 92],
-                    [24, 119],
-                ]}
+                shoulder={[34, 62]}
+                elbow={[14, 92]}
+                wrist={[24, 119]}
                 hand={{ pose: 'open', angle: 72, isFlipped: true }}
             />
             <Arrow from={[14, 124]} via={[8, 132]} to={[15, 141]} width={2.2} />
@@ -164,7 +124,7 @@ export function ChildCpr(): ReactElement {
     return (
         <G>
             <Ground y={144} />
-            <G x={96} y={6}>
+            <G transform="translate(96 6)">
                 <KneelingRescuer />
             </G>
             <G transform={createTransform([30, 40], 0, false, 0.74)}>
@@ -172,21 +132,17 @@ export function ChildCpr(): ReactElement {
             </G>
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [112, 63],
-                    [126, 88],
-                    [118, 106],
-                ]}
+                shoulder={[112, 63]}
+                elbow={[126, 88]}
+                wrist={[118, 106]}
                 hand={{ pose: 'open' }}
             />
             <Target center={[90, 132]} radius={6} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [82, 63],
-                    [86, 95],
-                    [90, 127],
-                ]}
+                shoulder={[82, 63]}
+                elbow={[86, 95]}
+                wrist={[90, 127]}
                 hand={{ pose: 'edge', angle: -8 }}
             />
             <Arrow from={[52, 78]} to={[52, 106]} width={4} />
@@ -218,20 +174,16 @@ export function InfantCpr(): ReactElement {
             <Target center={[0, 45]} radius={5.5} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [-44, 112],
-                    [-34, 82],
-                    [-16, 55],
-                ]}
+                shoulder={[-44, 112]}
+                elbow={[-34, 82]}
+                wrist={[-16, 55]}
                 hand={{ pose: 'thumbOut', angle: -88, isFlipped: true }}
             />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [44, 112],
-                    [34, 82],
-                    [16, 55],
-                ]}
+                shoulder={[44, 112]}
+                elbow={[34, 82]}
+                wrist={[16, 55]}
                 hand={{ pose: 'thumbOut', angle: -92 }}
             />
             <Measure center={[48, 44]} text="4 cm" size={6.5} />

@@ -14,11 +14,9 @@ function NearArm(): ReactElement {
     return (
         <Arm
             outfit={CASUALTY}
-            joints={[
-                [72, 80],
-                [72, 114],
-                [43, 114],
-            ]}
+            shoulder={[72, 80]}
+            elbow={[72, 114]}
+            wrist={[43, 114]}
             hand={{ pose: 'open' }}
         />
     );
@@ -29,62 +27,29 @@ function FaceUpCasualty({ isKneeRaised = false }: { isKneeRaised?: boolean }): R
         <G>
             <Leg
                 outfit={CASUALTY}
-                joints={[
-                    [130, 71],
-                    [178, 72],
-                    [222, 72],
-                ]}
+                hip={[130, 71]}
+                knee={[178, 72]}
+                ankle={[222, 72]}
                 footAngle={72}
                 isFootFlipped
             />
             <Leg
                 outfit={CASUALTY}
-                joints={
-                    isKneeRaised
-                        ? [
-                              [130, 53],
-                              [160, 24],
-                              [184, 52],
-                          ]
-                        : [
-                              [130, 53],
-                              [178, 52],
-                              [222, 52],
-                          ]
-                }
+                hip={[130, 53]}
+                knee={isKneeRaised ? [160, 24] : [178, 52]}
+                ankle={isKneeRaised ? [184, 52] : [222, 52]}
                 footAngle={isKneeRaised ? -5 : -72}
             />
-            <Torso
-                outfit={CASUALTY}
-                view="front"
-                joints={[
-                    [70, 62],
-                    [126, 62],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="front" shoulders={[70, 62]} hips={[126, 62]} />
             <Head outfit={CASUALTY} view="front" center={[47, 62]} angle={-90} />
             <NearArm />
         </G>
     );
 }
 
-function ArmToCheek(): ReactElement {
-    return (
-        <Arm
-            outfit={CASUALTY}
-            joints={[
-                [73, 44],
-                [91, 68],
-                [64, 76],
-            ]}
-            hand={{ pose: 'open', angle: 185 }}
-        />
-    );
-}
-
 function RescuerFromAbove({ x }: { x: number }): ReactElement {
     return (
-        <G x={x}>
+        <G transform={`translate(${x} 0)`}>
             <Shape
                 color={RESCUER.trousers}
                 path={
@@ -92,14 +57,7 @@ function RescuerFromAbove({ x }: { x: number }): ReactElement {
                     createSegmentPath([10, 146], [12, 185], 11, 6)
                 }
             />
-            <Torso
-                outfit={RESCUER}
-                view="front"
-                joints={[
-                    [0, 114],
-                    [0, 148],
-                ]}
-            />
+            <Torso outfit={RESCUER} view="front" shoulders={[0, 114]} hips={[0, 148]} />
             <Head outfit={RESCUER} view="back" center={[0, 101]} />
         </G>
     );
@@ -111,32 +69,44 @@ export function RecoveryArm(): ReactElement {
             <FaceUpCasualty />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [72, 44],
-                    [104, 36],
-                    [132, 35],
-                ]}
+                shoulder={[72, 44]}
+                elbow={[104, 36]}
+                wrist={[132, 35]}
                 hand={{ pose: 'open' }}
             />
             <RescuerFromAbove x={134} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [116, 117],
-                    [96, 134],
-                    [74, 126],
-                ]}
+                shoulder={[116, 117]}
+                elbow={[96, 134]}
+                wrist={[74, 126]}
                 hand={{ pose: 'open', angle: 215, isFlipped: true }}
             />
+            <Arm outfit={RESCUER} shoulder={[152, 117]} elbow={[166, 130]} wrist={[160, 146]} />
+            <Arrow from={[74, 150]} via={[48, 152]} to={[40, 134]} />
+        </G>
+    );
+}
+
+/** The casualty's far arm across the chest, and the rescuer holding its hand to the cheek. */
+function HandHeldToCheek(): ReactElement {
+    return (
+        <G>
+            <Arm
+                outfit={CASUALTY}
+                shoulder={[73, 44]}
+                elbow={[91, 68]}
+                wrist={[64, 76]}
+                hand={{ pose: 'open', angle: 185 }}
+            />
+            <RescuerFromAbove x={118} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [152, 117],
-                    [166, 130],
-                    [160, 146],
-                ]}
+                shoulder={[100, 117]}
+                elbow={[80, 104]}
+                wrist={[64, 90]}
+                hand={{ pose: 'open', angle: 225, isFlipped: true }}
             />
-            <Arrow from={[74, 150]} via={[48, 152]} to={[40, 134]} />
         </G>
     );
 }
@@ -145,25 +115,8 @@ export function RecoveryCheek(): ReactElement {
     return (
         <G>
             <FaceUpCasualty />
-            <ArmToCheek />
-            <RescuerFromAbove x={118} />
-            <Arm
-                outfit={RESCUER}
-                joints={[
-                    [100, 117],
-                    [80, 104],
-                    [64, 90],
-                ]}
-                hand={{ pose: 'open', angle: 225, isFlipped: true }}
-            />
-            <Arm
-                outfit={RESCUER}
-                joints={[
-                    [136, 117],
-                    [150, 130],
-                    [144, 146],
-                ]}
-            />
+            <HandHeldToCheek />
+            <Arm outfit={RESCUER} shoulder={[136, 117]} elbow={[150, 130]} wrist={[144, 146]} />
             <Arrow from={[120, 28]} via={[112, 58]} to={[102, 66]} />
         </G>
     );
@@ -173,24 +126,12 @@ export function RecoveryKnee(): ReactElement {
     return (
         <G>
             <FaceUpCasualty isKneeRaised />
-            <ArmToCheek />
-            <RescuerFromAbove x={118} />
+            <HandHeldToCheek />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [100, 117],
-                    [80, 104],
-                    [64, 90],
-                ]}
-                hand={{ pose: 'open', angle: 225, isFlipped: true }}
-            />
-            <Arm
-                outfit={RESCUER}
-                joints={[
-                    [136, 115],
-                    [152, 78],
-                    [156, 42],
-                ]}
+                shoulder={[136, 115]}
+                elbow={[152, 78]}
+                wrist={[156, 42]}
                 hand={{ pose: 'open' }}
             />
             <Arrow from={[182, 20]} via={[222, 52]} to={[186, 104]} width={4.5} />
@@ -203,50 +144,35 @@ export function RecoverySide(): ReactElement {
         <G>
             <Leg
                 outfit={CASUALTY}
-                joints={[
-                    [130, 66],
-                    [178, 70],
-                    [222, 68],
-                ]}
+                hip={[130, 66]}
+                knee={[178, 70]}
+                ankle={[222, 68]}
                 footAngle={70}
                 isFootFlipped
             />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [72, 74],
-                    [70, 114],
-                    [41, 116],
-                ]}
+                shoulder={[72, 74]}
+                elbow={[70, 114]}
+                wrist={[41, 116]}
                 hand={{ pose: 'open' }}
             />
             <Leg
                 outfit={CASUALTY}
-                joints={[
-                    [130, 64],
-                    [132, 112],
-                    [176, 114],
-                ]}
+                hip={[130, 64]}
+                knee={[132, 112]}
+                ankle={[176, 114]}
                 footAngle={80}
                 isFootFlipped
             />
             <G transform="translate(0 132) scale(1 -1)">
-                <Torso
-                    outfit={CASUALTY}
-                    view="profile"
-                    joints={[
-                        [70, 66],
-                        [124, 68],
-                    ]}
-                />
+                <Torso outfit={CASUALTY} view="profile" shoulders={[70, 66]} hips={[124, 68]} />
             </G>
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [73, 64],
-                    [88, 94],
-                    [58, 82],
-                ]}
+                shoulder={[73, 64]}
+                elbow={[88, 94]}
+                wrist={[58, 82]}
                 hand={{ pose: 'open', angle: 198 }}
             />
             <G transform="translate(0 132) scale(1 -1)">

@@ -13,13 +13,13 @@ export function DirectPressure(): ReactElement {
     return (
         <G>
             <Ground y={142} />
-            <G x={160} y={5}>
+            <G transform="translate(160 5)">
                 <KneelingRescuer />
             </G>
             <SupineCasualty />
             <Shape color={COLORS.cloth} path="M145 127L175 129L176 142L144 141Z" />
             <Ellipse cx={160} cy={134} rx={10} ry={5} fill={COLORS.blood} />
-            <G x={160} y={5}>
+            <G transform="translate(160 5)">
                 <PressingArms />
             </G>
             <Arrow from={[202, 80]} to={[202, 112]} width={4.5} />
@@ -30,14 +30,7 @@ export function DirectPressure(): ReactElement {
 export function Tourniquet(): ReactElement {
     return (
         <G>
-            <Torso
-                outfit={CASUALTY}
-                view="front"
-                joints={[
-                    [0, -22],
-                    [0, 34],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="front" shoulders={[0, -22]} hips={[0, 34]} />
             <Shape
                 color={CASUALTY.skin}
                 path={
@@ -67,24 +60,15 @@ export function CoolBurn(): ReactElement {
     return (
         <G>
             <StandingLeg outfit={CASUALTY} hipX={60} ankleX={60} />
-            <Torso
-                outfit={CASUALTY}
-                view="profile"
-                joints={[
-                    [72, 44],
-                    [60, 98],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="profile" shoulders={[72, 44]} hips={[60, 98]} />
             <Head outfit={CASUALTY} view="profile" center={[81, 22]} angle={22} />
             <Stroke path="M160 102V46C160 26 114 26 114 46V50" width={7.5} />
             <Stroke path="M160 102V46C160 26 114 26 114 46V50" color={COLORS.metal} width={6} />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [73, 47],
-                    [92, 74],
-                    [123, 80],
-                ]}
+                shoulder={[73, 47]}
+                elbow={[92, 74]}
+                wrist={[123, 80]}
                 hand={{ pose: 'open' }}
             />
             <Ellipse cx={112} cy={77.5} rx={8} ry={3.3} fill={COLORS.arrow} />
@@ -106,7 +90,7 @@ export function SupportLeg(): ReactElement {
     return (
         <G>
             <Ground y={142} />
-            <G x={197} y={10}>
+            <G transform="translate(197 10)">
                 <KneelingRescuer />
             </G>
             <SupineCasualty />
@@ -119,20 +103,16 @@ export function SupportLeg(): ReactElement {
             <Stroke path="M226 150a4 4 0 1 0 2 6a2 2 0 1 0-3-2M176 152H214" />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [180, 67],
-                    [168, 98],
-                    [173, 126],
-                ]}
+                shoulder={[180, 67]}
+                elbow={[168, 98]}
+                wrist={[173, 126]}
                 hand={{ pose: 'open', angle: 88 }}
             />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [214, 67],
-                    [224, 99],
-                    [218, 128],
-                ]}
+                shoulder={[214, 67]}
+                elbow={[224, 99]}
+                wrist={[218, 128]}
                 hand={{ pose: 'open', angle: 94, isFlipped: true }}
             />
         </G>

@@ -13,14 +13,15 @@ import {
 import { Hand, type HandShape } from './Hand';
 import { Shape, Stroke } from './Shape';
 
-interface LimbProps {
+interface ArmProps {
     outfit: Outfit;
-    /** Shoulder, elbow and wrist; or hip, knee and ankle. */
-    joints: readonly [Point, Point, Point];
+    shoulder: Point;
+    elbow: Point;
+    wrist: Point;
+    hand?: HandShape;
 }
 
-export function Arm({ outfit, joints, hand }: LimbProps & { hand?: HandShape }): ReactElement {
-    const [shoulder, elbow, wrist] = joints;
+export function Arm({ outfit, shoulder, elbow, wrist, hand }: ArmProps): ReactElement {
     const forearmPath = createSegmentPath(elbow, wrist, 5.2, 3.5);
     const sleeveLength = calculateLength(shoulder, elbow) * 0.55;
     return (
@@ -50,14 +51,24 @@ export function Arm({ outfit, joints, hand }: LimbProps & { hand?: HandShape }):
     );
 }
 
-interface LegProps extends LimbProps {
+interface LegProps {
+    outfit: Outfit;
+    hip: Point;
+    knee: Point;
+    ankle: Point;
     /** The direction of the toes. Defaults to a right angle with the shin, anticlockwise. */
     footAngle?: number;
     isFootFlipped?: boolean;
 }
 
-export function Leg({ outfit, joints, footAngle, isFootFlipped }: LegProps): ReactElement {
-    const [hip, knee, ankle] = joints;
+export function Leg({
+    outfit,
+    hip,
+    knee,
+    ankle,
+    footAngle,
+    isFootFlipped,
+}: LegProps): ReactElement {
     return (
         <G>
             <G
@@ -84,7 +95,8 @@ export function Leg({ outfit, joints, footAngle, isFootFlipped }: LegProps): Rea
 interface TorsoProps {
     outfit: Outfit;
     /** The midpoints of the shoulders and of the hips. */
-    joints: readonly [Point, Point];
+    shoulders: Point;
+    hips: Point;
     view: 'front' | 'profile';
 }
 
@@ -96,8 +108,7 @@ function createTorsoPath(view: TorsoProps['view'], length: number): string {
         : `M-7-6C0-12 8-15 18-14.5S${waist} -11.5 ${length}-12Q${length + 2} 0 ${length} 12C${waist} 10 24 13 12 13C2 13-6 11-9 5Z`;
 }
 
-export function Torso({ outfit, joints, view }: TorsoProps): ReactElement {
-    const [shoulders, hips] = joints;
+export function Torso({ outfit, shoulders, hips, view }: TorsoProps): ReactElement {
     return (
         <G transform={createTransform(shoulders, calculateAngle(shoulders, hips))}>
             <Shape color={outfit.skin} path={createSegmentPath([-17, 0], [-3, 0], 4.8, 5.5)} />

@@ -19,29 +19,12 @@ export function SupineCasualty({ isHeadTilted, areLegsRaised }: SupineCasualtyPr
         <G>
             <Leg
                 outfit={CASUALTY}
-                joints={
-                    areLegsRaised
-                        ? [
-                              [128, 138],
-                              [171, 116],
-                              [213, 103],
-                          ]
-                        : [
-                              [128, 139],
-                              [176, 142],
-                              [220, 144],
-                          ]
-                }
+                hip={[128, 139]}
+                knee={areLegsRaised ? [171, 116] : [176, 142]}
+                ankle={areLegsRaised ? [213, 103] : [220, 144]}
                 footAngle={areLegsRaised ? -100 : -80}
             />
-            <Torso
-                outfit={CASUALTY}
-                view="profile"
-                joints={[
-                    [66, 137],
-                    [124, 138],
-                ]}
-            />
+            <Torso outfit={CASUALTY} view="profile" shoulders={[66, 137]} hips={[124, 138]} />
             <Head
                 outfit={CASUALTY}
                 view="profile"
@@ -50,11 +33,9 @@ export function SupineCasualty({ isHeadTilted, areLegsRaised }: SupineCasualtyPr
             />
             <Arm
                 outfit={CASUALTY}
-                joints={[
-                    [69, 141],
-                    [102, 147],
-                    [131, 149],
-                ]}
+                shoulder={[69, 141]}
+                elbow={[102, 147]}
+                wrist={[131, 149]}
                 hand={{ pose: 'edge' }}
             />
         </G>
@@ -72,14 +53,7 @@ export function KneelingRescuer(): ReactElement {
                     createSegmentPath([9, 98], [21, 136], 11, 8.5)
                 }
             />
-            <Torso
-                outfit={RESCUER}
-                view="front"
-                joints={[
-                    [0, 54],
-                    [0, 96],
-                ]}
-            />
+            <Torso outfit={RESCUER} view="front" shoulders={[0, 54]} hips={[0, 96]} />
             <Head outfit={RESCUER} view="front" center={[0, 37]} />
         </G>
     );
@@ -89,22 +63,13 @@ export function KneelingRescuer(): ReactElement {
 export function PressingArms(): ReactElement {
     return (
         <G>
-            <Arm
-                outfit={RESCUER}
-                joints={[
-                    [17, 57],
-                    [10, 87],
-                    [3, 114],
-                ]}
-            />
+            <Arm outfit={RESCUER} shoulder={[17, 57]} elbow={[10, 87]} wrist={[3, 114]} />
             <Hand wrist={[4, 116]} color={RESCUER.skin} pose="fist" angle={125} />
             <Arm
                 outfit={RESCUER}
-                joints={[
-                    [-17, 57],
-                    [-10, 85],
-                    [-3, 111],
-                ]}
+                shoulder={[-17, 57]}
+                elbow={[-10, 85]}
+                wrist={[-3, 111]}
                 hand={{ pose: 'fist', angle: 65, isFlipped: true }}
             />
         </G>
@@ -124,11 +89,9 @@ export function StandingLeg({
     return (
         <Leg
             outfit={outfit}
-            joints={[
-                [hipX, 102],
-                [(hipX + ankleX) / 2 + 5, 147],
-                [ankleX, 190],
-            ]}
+            hip={[hipX, 102]}
+            knee={[(hipX + ankleX) / 2 + 5, 147]}
+            ankle={[ankleX, 190]}
             footAngle={0}
         />
     );
