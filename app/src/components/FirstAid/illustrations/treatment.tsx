@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G } from 'react-native-svg';
 
-import { Arm, Leg, Torso } from './kit/Body';
+import { Arm, Torso } from './kit/Body';
 import { CASUALTY, COLORS, RESCUER } from './kit/colors';
 import { KneelingRescuer, PressingArms, StandingLeg, SupineCasualty } from './kit/Figures';
 import { createSegmentPath } from './kit/geometry';
