@@ -1,5 +1,6 @@
 import type { LoggerService } from '@nestjs/common';
 import type { FastifyBaseLogger, FastifyInstance, FastifyServerOptions } from 'fastify';
+import { DatabaseError } from 'pg';
 import { QueryFailedError } from 'typeorm';
 
 /** Nest's loggers that list every module and route at start-up. */
@@ -19,10 +20,11 @@ interface SerializedError {
 /** Omits the parameters and the message of a failed query, which can quote a stored value. */
 function serializeError(error: Error & { code?: string }): SerializedError {
     const { name, message, code } = error;
+    const isQueryError = error instanceof QueryFailedError || error instanceof DatabaseError;
     const stackFrames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line)) ?? [];
     return {
         type: name,
-        message: error instanceof QueryFailedError ? `SQLSTATE ${code}` : message,
+        message: isQueryError ? `SQLSTATE ${code}` : message,
         stack: stackFrames.join('\n'),
     };
 }

@@ -43,6 +43,12 @@ export class KeyService {
         const decipher = createDecipheriv(CIPHER, this.deriveKey(purpose), nonce);
         decipher.setAuthTag(encrypted.subarray(-TAG_BYTES));
         const ciphertext = encrypted.subarray(NONCE_BYTES, -TAG_BYTES);
-        return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+        try {
+            return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+        } catch (error) {
+            throw new Error(`APP_SECRET is not the one that encrypted this ${purpose}`, {
+                cause: error,
+            });
+        }
     }
 }
