@@ -18,7 +18,7 @@ interface Route {
 
 const JSON_HEADERS = { 'content-type': 'application/json' };
 /** Values for the parameters that select a handler's behaviour. Any other parameter gets a UUID. */
-const PARAMETER_VALUES: Record<string, string> = { collection: 'helplines' };
+const PARAMETER_VALUES: Record<string, string> = { name: 'helplines' };
 
 const api = setUpTestApi();
 

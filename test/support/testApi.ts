@@ -36,6 +36,8 @@ export interface TestApiOptions {
     gatewayOverrides?: Provider[];
     /** Joins the database of another API, as a second process would. Stop this one first. */
     databaseUrl?: string;
+    /** False leaves the database's accounts as they are. */
+    shouldSeedLogins?: boolean;
 }
 
 /** The real API on a free loopback port, with a database of its own and the test logins. */
@@ -73,7 +75,9 @@ export class TestApi {
             logStream: { write: (line) => this.captureLogLine(line) },
         });
         await startListening(this.application);
-        await seedStaffLogins(this.application);
+        if (options.shouldSeedLogins ?? true) {
+            await seedStaffLogins(this.application);
+        }
         this.url = await this.application.getUrl();
         return this;
     }
