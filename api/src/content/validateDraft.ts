@@ -23,6 +23,8 @@ const DRAFT_SCHEMAS = Object.fromEntries(
 export interface FieldIssue {
     fieldPath: PropertyKey[];
     message: string;
+    /** True when `message` already states the invalid value. */
+    hasValue?: boolean;
 }
 
 export type DraftValidation =
@@ -78,7 +80,7 @@ function findLocationIssues(name: CollectionName, input: Record<string, unknown>
     return Object.entries(coordinatesByField).flatMap(([field, coordinates]) => {
         const position = findMisplacedPosition(name, coordinates);
         return position
-            ? { fieldPath: [field], message: describeMisplacement(name, position) }
+            ? { fieldPath: [field], message: describeMisplacement(name, position), hasValue: true }
             : [];
     });
 }

@@ -7,6 +7,7 @@ import { normalizeName, type Cell, type SourceRecord } from './sourceRecord';
 const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 /** 1,234 and 1.234 mean a thousand in one locale and a fraction in another. */
 const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const SPACE_BEFORE_THOUSANDS = /(?<=\d) (?=\d{3}\b)/g;
 const DEGREES_WITH_HEMISPHERE = /^([\d.,]+)\s*°?\s*([NSEW])?$/i;
 
 const BOOLEANS = new Map([
@@ -40,7 +41,7 @@ export function parseNumber(record: SourceRecord, cell: Cell): number {
     if (typeof cell.value === 'number') {
         return cell.value;
     }
-    const text = normalizeDigits(cell.value);
+    const text = normalizeDigits(cell.value).replace(SPACE_BEFORE_THOUSANDS, '');
     if (AMBIGUOUS_NUMBER.test(text)) {
         throw record.createError(
             cell.column,
@@ -74,7 +75,7 @@ function parseNestedValue(record: SourceRecord, { column, value }: Cell): unknow
 export function parseCell(record: SourceRecord, cell: Cell, schema: z.core.$ZodType): unknown {
     const { value } = cell;
     if (schema === dialNumberSchema) {
-        return normalizeDigits(value).replace(/[\s()-]/g, '');
+        return normalizeDigits(value).replace(/[\s()\p{Pd}]|\.0$/gu, '');
     }
     if (schema === countryCodeSchema) {
         return String(value).toUpperCase();

@@ -27,8 +27,6 @@ const LANGUAGE_SUFFIXES: Record<Language, string[]> = {
     'zh-Hans': ['zhhans', 'sc'],
 };
 
-const COORDINATE_FIELDS = ['lat', 'lng'];
-
 export type ItemInput = Record<string, unknown>;
 
 /** Converts a cell that the schema's type does not describe, such as a difficulty in words. */
@@ -141,11 +139,12 @@ export class RecordMapper {
         if (input[mapping.field] === undefined) {
             return { path, message: cell ? 'is required but empty' : 'is required but missing' };
         }
-        const isValueStated = isGeometry || COORDINATE_FIELDS.includes(mapping.field);
-        const value = cell?.value ?? input[mapping.field];
+        const value = isGeometry
+            ? issue.fieldPath.reduce<unknown>((parent, key) => Object(parent)[key], input)
+            : (cell?.value ?? input[mapping.field]);
         return {
             path,
-            message: isValueStated
+            message: issue.hasValue
                 ? issue.message
                 : `${issue.message} (value: ${quoteValue(value)})`,
         };

@@ -5,6 +5,9 @@ import { createImportError, type ImportError } from './importError';
 /** What spreadsheets and databases write for a missing value. "NA" is Namibia's code. */
 const EMPTY_VALUE = /^(|-|–|—|#?n\/a|null)$/i;
 
+/** Zero-width spaces, and control characters other than tabs and line breaks. */
+const INVISIBLE_CHARACTERS = /[\u200b\ufeff]|(?![\t\n])\p{Cc}/gu;
+
 export interface Cell {
     /** The column's name as the file spells it. */
     column: string;
@@ -26,7 +29,7 @@ function cleanValue(value: unknown): unknown {
     const text = value
         .normalize('NFC')
         .replace(/\r\n?/g, '\n')
-        .replace(/[\u200b\ufeff]/g, '')
+        .replace(INVISIBLE_CHARACTERS, '')
         .replace(/\u00a0/g, ' ')
         .trim();
     return EMPTY_VALUE.test(text) ? undefined : text;

@@ -42,6 +42,18 @@ function findRepeatedColumn(columns: string[]): string | undefined {
     return columns.find((_, index) => names[index] && names.indexOf(names[index]) !== index);
 }
 
+function countDecimals(cell: string | undefined): number {
+    return /^-?\d+[.,](\d+)$/.exec(cell ?? '')?.[1]?.length ?? 0;
+}
+
+/** A file that is cut inside its last coordinate still parses, with that point far off. */
+function isLastCoordinateCut(dataRows: string[][]): boolean {
+    const decimalCounts = dataRows.map((cells) => countDecimals(cells.at(-1)));
+    const lastCount = decimalCounts.pop() ?? 0;
+    const preciseCount = decimalCounts.filter((count) => count >= lastCount + 3).length;
+    return lastCount > 0 && lastCount < 3 && preciseCount > decimalCounts.length / 2;
+}
+
 /** `expectedColumns` is only for the message when no header is found. */
 export function readCsv(
     fileName: string,
@@ -71,6 +83,13 @@ export function readCsv(
         throw createImportError(
             formatRow(errors[0].row ?? 0),
             'a quotation mark is misplaced or not closed; the file may be truncated',
+        );
+    }
+
+    if (isLastCoordinateCut(rows.slice(header.rowIndex + 1))) {
+        throw createImportError(
+            formatRow(rows.length - 1),
+            `ends in ${quoteValue(rows.at(-1)?.at(-1))}, which is shorter than the values above it; the file may be truncated, and if not, end it with a line break`,
         );
     }
 

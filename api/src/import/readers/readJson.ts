@@ -1,16 +1,18 @@
 import type { Geometry } from 'geojson';
 import { z } from 'zod';
 
+import { matchOption } from '../fieldValues';
 import { createImportError, getErrorMessage, quoteValue } from '../importError';
 import { SourceRecord } from '../sourceRecord';
+
+const GEOMETRY_TYPES = ['Point', 'LineString', 'MultiLineString', 'Polygon', 'MultiPolygon'];
 
 const objectSchema = z.record(z.string(), z.unknown());
 
 const featureSchema = z.object({
-    type: z.literal('Feature'),
     id: z.union([z.string(), z.number()]).nullish(),
-    properties: objectSchema.nullish(),
-    geometry: z.looseObject({ type: z.string() }).nullish(),
+    properties: objectSchema.nullable(),
+    geometry: z.object({ type: z.string(), coordinates: z.unknown() }).nullish(),
 });
 
 const documentSchema = z.union([
@@ -37,6 +39,15 @@ function parseJson(fileName: string, text: string): unknown {
     }
 }
 
+/** Accepts numbers written as text, and the null that ArcGIS writes for a missing elevation. */
+function parseCoordinates(value: unknown): unknown {
+    if (Array.isArray(value)) {
+        const isElevationNull = value[2] === null && !Array.isArray(value[0]);
+        return (isElevationNull ? value.slice(0, 2) : value).map(parseCoordinates);
+    }
+    return typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
+}
+
 function createRecord(fileName: string, element: unknown, index: number): SourceRecord {
     const feature = featureSchema.safeParse(element).data;
     if (feature) {
@@ -46,7 +57,11 @@ function createRecord(fileName: string, element: unknown, index: number): Source
             fileName,
             `feature ${index + 1}`,
             Object.entries({ ...id, ...feature.properties }),
-            (feature.geometry ?? null) as Geometry | null,
+            feature.geometry &&
+                ({
+                    type: matchOption(GEOMETRY_TYPES, feature.geometry.type),
+                    coordinates: parseCoordinates(feature.geometry.coordinates),
+                } as Geometry),
         );
     }
     const item = objectSchema.safeParse(element).data;
