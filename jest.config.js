@@ -12,7 +12,6 @@ const BUILD_OUTPUT = ['<rootDir>/[^/]+/dist/', '<rootDir>/dev/output/'];
 
 /** Dependencies that ship only ES modules, which Jest cannot load untransformed. */
 const ESM_PACKAGES = [
-    'd3-',
     'entities',
     'flatbush',
     'flatqueue',

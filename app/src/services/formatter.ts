@@ -10,7 +10,7 @@ export function padTwoDigits(value: number): string {
 /** Groups a number as it is read aloud: "2345 6789", "+852 1868", "+86 10 12308". */
 export function formatPhoneNumber(phone: string): string {
     return phone
-        .replace(/^\+861012308$/, '+86 10 12308')
+        .replace(/^\+8610/, '+86 10 ')
         .replace(/^(\+852)/, '$1 ')
         .replace(/(^| )(\d{4})(\d{4})$/, '$1$2 $3');
 }

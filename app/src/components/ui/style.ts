@@ -43,6 +43,7 @@ export const useScreenStyles = createStyles(({ colors }) => ({
     sectionHeader: {
         flexDirection: 'row',
         alignItems: 'center',
+        gap: SPACING.md,
         minHeight: 36,
         marginBottom: -SPACING.xs,
     },
