@@ -2,6 +2,7 @@ import { problemSchema, type Problem } from '@waypost/common';
 import type { z } from 'zod';
 
 import { capitalizeText } from '../domain/formatText';
+import { formatDuration } from '../domain/formatTime';
 import type { FieldErrors } from '../domain/validateForm';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -53,10 +54,25 @@ function encodeBody(body: unknown): RequestInit {
     return { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
 }
 
+/** Replaces the details that the API words for programmers, and adds what to do next. */
+function describeProblem({ status, detail }: Problem, headers: Headers): string {
+    if (status === 401) {
+        return 'Your session had ended. Try again.';
+    }
+    if (status === 403) {
+        return 'Your role does not allow this. If it was changed, reload the page.';
+    }
+    if (status === 429) {
+        const retryAfterMs = Number(headers.get('retry-after')) * 1000;
+        return `There were too many attempts. Try again in ${formatDuration(retryAfterMs)}.`;
+    }
+    return status >= 500 ? `${detail}. Try again shortly.` : capitalizeText(detail);
+}
+
 async function readError(response: Response): Promise<ApiError> {
-    const problem = problemSchema.safeParse(await response.json().catch(() => null));
-    return problem.success
-        ? new ApiError(problem.data.detail, problem.data)
+    const problem = problemSchema.safeParse(await response.json().catch(() => null)).data;
+    return problem
+        ? new ApiError(describeProblem(problem, response.headers), problem)
         : new ApiError(`The server is not available (${response.status}). Try again shortly.`);
 }
 

@@ -8,6 +8,8 @@ import {
 import { MINUTE_MS } from '../domain/formatTime';
 import { requestJson } from './apiClient';
 
+const RETRY_INTERVAL_MS = 15_000;
+
 export const PUBLISHED_QUERY_KEY = ['published'];
 
 /** A collection as the app receives it, in English. */
@@ -20,5 +22,6 @@ export function usePublishedCollection<Name extends CollectionName>(
         queryFn: () => requestJson(`/${name}`, createCollectionResponseSchema(name)),
         enabled: isEnabled,
         staleTime: 10 * MINUTE_MS,
+        refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
     });
 }

@@ -5,6 +5,7 @@
 
 /* A label wraps instead of being cut off at large text sizes. */
 .button {
+    align-content: center;
     height: auto;
     min-height: 3rem;
     max-width: 100%;
@@ -23,8 +24,23 @@
     font-weight: 500;
 }
 
+.choice:not(:checked) {
+    border: 2px solid var(--wp-input-border);
+}
+
+/* Extends the target to 48 px without changing the layout. */
+.choiceLabel {
+    margin-block: -0.75rem;
+    padding-block: 0.75rem;
+}
+
 .input {
     --input-height-md: 3rem;
+}
+
+.input[data-error] :is(input, select, textarea) {
+    --input-color: var(--wp-text);
+    --input-placeholder-color: var(--wp-secondary-text);
 }
 
 .input[data-variant='default']:not([data-error]) {

@@ -84,6 +84,7 @@ const resolveVariantColors: VariantColorsResolver = (input) => {
 };
 
 const MEDIUM_SIZE = { defaultProps: { size: 'md' } };
+const CHOICE_PROPS = { size: 'md', iconColor: 'var(--wp-on-primary)' };
 const DESCRIPTION_BELOW_INPUT = ['label', 'input', 'description', 'error'];
 
 export const theme = createTheme({
@@ -126,7 +127,10 @@ export const theme = createTheme({
             ...MEDIUM_SIZE,
             classNames: { root: classes.button, label: classes.buttonLabel },
         },
-        Checkbox: { defaultProps: { size: 'md', iconColor: 'var(--wp-on-primary)' } },
+        Checkbox: {
+            defaultProps: CHOICE_PROPS,
+            classNames: { input: classes.choice, label: classes.choiceLabel },
+        },
         Chip: { ...MEDIUM_SIZE, classNames: { label: classes.chip } },
         Input: { classNames: { wrapper: classes.input } },
         InputWrapper: {
@@ -147,7 +151,10 @@ export const theme = createTheme({
         NativeSelect: MEDIUM_SIZE,
         NumberInput: { defaultProps: { size: 'md', hideControls: true } },
         PasswordInput: MEDIUM_SIZE,
-        Radio: { defaultProps: { size: 'md', iconColor: 'var(--wp-on-primary)' } },
+        Radio: {
+            defaultProps: CHOICE_PROPS,
+            classNames: { radio: classes.choice, label: classes.choiceLabel },
+        },
         Select: MEDIUM_SIZE,
         Switch: MEDIUM_SIZE,
         Table: {

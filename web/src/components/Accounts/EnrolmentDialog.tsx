@@ -27,7 +27,7 @@ export function EnrolmentDialog({ enrolment, onClose }: EnrolmentDialogProps): R
         <Modal
             opened
             onClose={onClose}
-            title={`Sign-in details for ${enrolment.account.email}`}
+            title="Sign-in details"
             size="32rem"
             withCloseButton={false}
             closeOnClickOutside={false}
@@ -35,7 +35,8 @@ export function EnrolmentDialog({ enrolment, onClose }: EnrolmentDialogProps): R
         >
             <Stack gap="sm">
                 <Notice tone="warning">
-                    These are shown only once. Hand them over in person if you can.
+                    These are shown only once. Give them to {enrolment.account.email}, in person if
+                    you can.
                 </Notice>
                 <Title order={3}>1. Scan with an authenticator app</Title>
                 <QRCodeSVG

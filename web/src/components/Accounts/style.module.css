@@ -12,4 +12,5 @@
     padding-left: 14px;
     border-radius: 10px;
     background: var(--wp-page);
+    line-break: anywhere;
 }

@@ -11,10 +11,9 @@ export function ImportErrors({ error }: { error: Error }): ReactElement {
     }, [error]);
     return (
         <>
-            <Notice tone="danger" title="Nothing was imported">
-                {issues.length > 0
-                    ? 'Correct what is listed below, then choose the files again.'
-                    : error.message}
+            <Notice tone="danger" title="These files cannot be imported">
+                {error.message}
+                {issues.length > 0 && ' Correct the files, then choose them again.'}
             </Notice>
             {issues.length > 0 && (
                 <RowList label="Errors">

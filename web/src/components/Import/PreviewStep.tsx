@@ -67,7 +67,7 @@ export function PreviewStep({
                     tone="danger"
                     title={`This removes ${formatCount(preview.removed.length, 'item')}`}
                 >
-                    A file that is incomplete looks like this.
+                    That is a large part of the list. Check that no rows or files are missing.
                     <Checkbox
                         mt="xs"
                         label="The files are complete. Remove these items."

@@ -34,7 +34,7 @@ const MAP_KINDS: FieldModel['kind'][] = ['location', 'path', 'geometry'];
 
 function describeLastChange(item: VersionedItem | null): string {
     if (!item) {
-        return 'Fields marked * are required. A text needs at least one language.';
+        return 'Fields marked * are required. One language is enough for a text.';
     }
     const author = item.editedBy ? `Edited by ${item.editedBy}` : 'Imported';
     return `${author} on ${formatDateTime(item.updatedAt)}`;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MapLabels } from './MapLabels';
 import classes from './style.module.css';
 
-const MIN_POST_ZOOM = 13;
+const MIN_POST_ZOOM = 12;
 
 /** Where labels would overlap, those of the earlier `posts` stay. */
 export function DistancePostLabels({ posts }: { posts: DistancePost[] }): ReactElement {

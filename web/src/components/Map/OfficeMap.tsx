@@ -4,19 +4,28 @@ import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
 import type { Coordinate } from '@waypost/common';
 import { latLngBounds, type LatLngBounds, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { MapContainer, ScaleControl, TileLayer } from 'react-leaflet';
+import { MapContainer, ScaleControl, TileLayer, useMapEvents } from 'react-leaflet';
 
+import { HONG_KONG_BOUNDS } from './hongKongBounds';
 import { MapButton } from './MapButton';
 import classes from './style.module.css';
 import { TerrainLayer } from './TerrainLayer';
 import { useBaseMap } from './useBaseMap';
 
-const HONG_KONG_BOUNDS = latLngBounds([22.17, 113.85], [22.55, 114.42]);
 const MAX_ZOOM = 19;
 const FIT_OPTIONS = { padding: [64, 64] as [number, number], maxZoom: 15 };
 
 function calculateBounds(coordinates: Coordinate[]): LatLngBounds {
     return coordinates.length > 0 ? latLngBounds(coordinates) : HONG_KONG_BOUNDS;
+}
+
+/** The wheel scrolls the page unless the user has pressed the map since entering it. */
+function WheelZoomAfterClick(): null {
+    const map = useMapEvents({
+        mousedown: () => map.scrollWheelZoom.enable(),
+        mouseout: () => map.scrollWheelZoom.disable(),
+    });
+    return null;
 }
 
 interface OfficeMapProps {
@@ -62,6 +71,7 @@ export function OfficeMap({
                 maxZoom={MAX_ZOOM}
                 zoomSnap={0.5}
                 zoomControl={false}
+                scrollWheelZoom={false}
                 doubleClickZoom={!isPicking}
                 // Leaflet inserts an attribution as HTML, and editors write these.
                 attributionControl={false}
@@ -75,6 +85,7 @@ export function OfficeMap({
                     />
                 )}
                 <ScaleControl position="topleft" imperial={false} />
+                <WheelZoomAfterClick />
                 {children}
             </MapContainer>
             {map && (

@@ -4,8 +4,10 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { Pane, useMap } from 'react-leaflet';
 
 import { usePalette } from '../../theme/usePalette';
+import { HONG_KONG_BOUNDS } from './hongKongBounds';
 import { MapLabels, type MapLabel } from './MapLabels';
 import classes from './style.module.css';
+import { useMapView } from './useMapView';
 
 const TERRAIN_PANE = 'terrain';
 const MIN_PEAK_ZOOM = 12;
@@ -55,12 +57,18 @@ function TerrainPolygons({ features }: { features: TerrainFeature[] }): null {
 
 export function TerrainLayer({ features }: { features: TerrainFeature[] }): ReactElement {
     const peaks = useMemo(() => listPeaks(features), [features]);
+    const { bounds } = useMapView();
     return (
         <>
             <Pane name={TERRAIN_PANE} className={classes.terrainPane}>
                 <TerrainPolygons features={features} />
             </Pane>
             <MapLabels labels={peaks} minZoom={MIN_PEAK_ZOOM} className={classes.peakLabel} />
+            {!bounds.intersects(HONG_KONG_BOUNDS) && (
+                <div className={classes.coverageNotice}>
+                    The background map covers only Hong Kong
+                </div>
+            )}
         </>
     );
 }

@@ -3,7 +3,7 @@
     z-index: 0;
     display: grid;
     flex: 1;
-    min-height: min(480px, 75dvh);
+    min-height: min(30rem, 75dvh);
     overflow: hidden;
     border: 1px solid var(--wp-divider);
     border-radius: 12px;
@@ -49,6 +49,17 @@
     background: color-mix(in srgb, var(--wp-card) 88%, transparent);
     color: var(--wp-secondary-text);
     font-size: 0.75rem;
+}
+
+.coverageNotice {
+    position: absolute;
+    bottom: 48px;
+    inset-inline: 16px;
+    z-index: 400;
+    color: var(--wp-text);
+    font-size: 0.875rem;
+    text-align: center;
+    pointer-events: none;
 }
 
 .frame .label {

@@ -19,6 +19,10 @@ const formSchema = changePasswordRequestSchema
         message: 'The two passwords differ',
     });
 
+function isWrongPassword(error: unknown): boolean {
+    return 'currentPassword' in getFieldErrors(error);
+}
+
 export function PasswordPage(): ReactElement {
     const form = useForm({
         initialValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
@@ -31,10 +35,11 @@ export function PasswordPage(): ReactElement {
             form.reset();
             showSuccessToast('Password changed');
         },
-        onError: (error) => form.setErrors(getFieldErrors(error)),
+        onError: (error) =>
+            isWrongPassword(error) &&
+            form.setFieldError('currentPassword', 'This is not your current password'),
         gcTime: 0,
     });
-    const hasFieldErrors = Object.keys(getFieldErrors(changePassword.error)).length > 0;
 
     return (
         <>
@@ -51,7 +56,9 @@ export function PasswordPage(): ReactElement {
                 )}
             >
                 <Panel>
-                    <ErrorNotice error={hasFieldErrors ? null : changePassword.error} />
+                    <ErrorNotice
+                        error={isWrongPassword(changePassword.error) ? null : changePassword.error}
+                    />
                     <PasswordInput
                         label="Current password"
                         autoComplete="current-password"

@@ -11,12 +11,14 @@ import classes from './style.module.css';
 const FIELD_MESSAGES = { phone: 'Enter an 8-digit Hong Kong mobile number' };
 
 interface SearchFormProps {
+    /** The previous search's reason, which usually holds for a companion's number too. */
+    initialReason: string;
     onSubmit: (request: RescueSearchRequest) => void;
 }
 
-export function SearchForm({ onSubmit }: SearchFormProps): ReactElement {
+export function SearchForm({ initialReason, onSubmit }: SearchFormProps): ReactElement {
     const form = useForm({
-        initialValues: { phone: '', reason: '' },
+        initialValues: { phone: '', reason: initialReason },
         validate: (values) => validateForm(rescueSearchRequestSchema, values, FIELD_MESSAGES),
     });
     return (
@@ -42,7 +44,7 @@ export function SearchForm({ onSubmit }: SearchFormProps): ReactElement {
                 />
                 <TextInput
                     label="Reason"
-                    placeholder="Incident number, or who reported it"
+                    placeholder="Incident number or caller"
                     autoComplete="off"
                     {...form.getInputProps('reason')}
                 />

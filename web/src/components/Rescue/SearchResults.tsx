@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { mdiMagnify, mdiMapMarkerOffOutline, mdiRefresh } from '@mdi/js';
 import type { ReactElement } from 'react';
 
@@ -13,9 +13,10 @@ interface SessionListProps {
     result: RescueResult;
     /** When `result` arrived, on the browser's clock. */
     receivedAtMs: number;
+    isOutdated: boolean;
 }
 
-function SessionList({ result, receivedAtMs }: SessionListProps): ReactElement {
+function SessionList({ result, receivedAtMs, isOutdated }: SessionListProps): ReactElement {
     const { sessions, endedSessionCount, searchedAt } = result;
     const elapsedMs = Math.max(0, useNow() - receivedAtMs);
     return (
@@ -46,6 +47,7 @@ function SessionList({ result, receivedAtMs }: SessionListProps): ReactElement {
                     key={session.reference}
                     session={session}
                     index={index}
+                    isOutdated={isOutdated}
                     serverNowMs={Date.parse(searchedAt) + elapsedMs}
                 />
             ))}
@@ -73,7 +75,14 @@ export function SearchResults({ search, onClose }: SearchResultsProps): ReactEle
             <PageHeader
                 title={`+852 ${phone.slice(0, 4)} ${phone.slice(4)}`}
                 documentTitle="Find a hiker"
-                description={[reason, updateStatus].filter(Boolean).join(' · ')}
+                description={
+                    <>
+                        {reason}
+                        <Text span display="block" size="sm">
+                            {updateStatus}
+                        </Text>
+                    </>
+                }
                 actions={
                     <>
                         <Button
@@ -90,7 +99,13 @@ export function SearchResults({ search, onClose }: SearchResultsProps): ReactEle
                 }
             />
             <QueryView query={query}>
-                {(result) => <SessionList result={result} receivedAtMs={query.dataUpdatedAt} />}
+                {(result) => (
+                    <SessionList
+                        result={result}
+                        receivedAtMs={query.dataUpdatedAt}
+                        isOutdated={query.isRefetchError}
+                    />
+                )}
             </QueryView>
         </>
     );

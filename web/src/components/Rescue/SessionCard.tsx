@@ -29,9 +29,15 @@ interface SessionCardProps {
     session: RescueSession;
     index: number;
     serverNowMs: number;
+    isOutdated: boolean;
 }
 
-export function SessionCard({ session, index, serverNowMs }: SessionCardProps): ReactElement {
+export function SessionCard({
+    session,
+    index,
+    serverNowMs,
+    isOutdated,
+}: SessionCardProps): ReactElement {
     const [isMapOpen, setIsMapOpen] = useState(index < OPEN_MAP_COUNT);
     const plannedPath = usePlannedPath(session.tripPlan?.trailId);
     const ages = calculateSessionAges(session, serverNowMs);
@@ -52,7 +58,7 @@ export function SessionCard({ session, index, serverNowMs }: SessionCardProps): 
                     </Group>
                     <Text c="dimmed" size="sm">
                         Started {formatDateTime(session.startedAt)} ·{' '}
-                        {formatCount(session.points.length, 'position')} · Deleted by{' '}
+                        {formatCount(session.points.length, 'position')} · Kept until{' '}
                         {formatDateTime(session.retainedUntil)}
                     </Text>
                 </div>
@@ -65,7 +71,7 @@ export function SessionCard({ session, index, serverNowMs }: SessionCardProps): 
                     Download GPX
                 </Button>
             </Group>
-            <SessionWarnings session={session} ages={ages} />
+            <SessionWarnings session={session} ages={ages} isOutdated={isOutdated} />
             <div className={classes.sessionBody}>
                 <LastPosition point={session.points.at(-1)} ages={ages} />
                 <div className={classes.mapColumn}>

@@ -54,7 +54,7 @@ function NearestPostFact({ point }: { point: TrackingPoint }): ReactElement {
             icon={mdiSignText}
             label={label}
             value={nearest.item.id}
-            note={`Hiker is ${formatDistance(nearest.distanceM)} ${DIRECTION_NAMES[direction]} of it`}
+            note={`Position is ${formatDistance(nearest.distanceM)} ${DIRECTION_NAMES[direction]} of it`}
         />
     );
 }
@@ -132,7 +132,11 @@ export function SessionFacts({ session, ages, plannedPath }: SessionFactsProps):
                     icon={mdiHiking}
                     label="Planned trail"
                     value={tripPlan?.trailName ?? tripPlan?.trailId}
-                    note={projection && `Hiker is ${formatDistance(projection.distanceM)} from it`}
+                    note={
+                        projection
+                            ? `Position is ${formatDistance(projection.distanceM)} from it`
+                            : !plannedPath && 'Not shown on the map'
+                    }
                 />
             )}
         </ul>

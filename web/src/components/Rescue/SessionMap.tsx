@@ -21,6 +21,8 @@ import { OfficeMap } from '../Map/OfficeMap';
 import classes from './style.module.css';
 
 const POSITION_ZOOM = 16;
+/** More labels would hide the route. */
+const LABELLED_POST_COUNT = 5;
 
 function PositionLayers({ point }: { point: TrackingPoint }): ReactElement {
     const posts = usePublishedCollection('distance-posts').data?.items ?? [];
@@ -29,7 +31,7 @@ function PositionLayers({ point }: { point: TrackingPoint }): ReactElement {
     );
     return (
         <>
-            <DistancePostLabels posts={postsByDistance} />
+            <DistancePostLabels posts={postsByDistance.slice(0, LABELLED_POST_COUNT)} />
             <Circle
                 center={point}
                 radius={point.accuracyM ?? 0}

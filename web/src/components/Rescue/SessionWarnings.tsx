@@ -8,9 +8,15 @@ import { Notice } from '../ui';
 interface SessionWarningsProps {
     session: RescueSession;
     ages: SessionAges;
+    /** True when the last refresh failed, so that the silence may be the page's own. */
+    isOutdated: boolean;
 }
 
-export function SessionWarnings({ session, ages }: SessionWarningsProps): ReactElement | null {
+export function SessionWarnings({
+    session,
+    ages,
+    isOutdated,
+}: SessionWarningsProps): ReactElement | null {
     if (session.state === 'expired') {
         return (
             <Notice tone="warning" title={`Tracking ended ${formatDateTime(session.expiresAt)}`}>
@@ -21,7 +27,9 @@ export function SessionWarnings({ session, ages }: SessionWarningsProps): ReactE
     if (ages.isContactStale) {
         return (
             <Notice tone="danger" title={`No contact for ${formatDuration(ages.contactAgeMs)}`}>
-                The phone may have no signal or no power. The hiker may have moved since.
+                {isOutdated
+                    ? 'This page could not refresh, so the server may have newer positions.'
+                    : 'The phone may have no signal or no power. The hiker may have moved since.'}
             </Notice>
         );
     }

@@ -9,13 +9,14 @@ import {
 } from '@waypost/common';
 import type { ReactElement } from 'react';
 
-import { requestJson } from '../../api/apiClient';
+import { hasStatus, requestJson } from '../../api/apiClient';
 import { sessionQuery } from '../../api/session.api';
 import { validateForm } from '../../domain/validateForm';
-import { Brand, ErrorNotice, Notice } from '../ui';
+import { Brand, Notice } from '../ui';
 import { HillsArtwork } from './HillsArtwork';
 import classes from './style.module.css';
 
+const REFUSAL_MESSAGE = 'The email, password or code is wrong. Try again with a new code.';
 const FIELD_MESSAGES = {
     email: 'Enter your email address',
     password: 'Enter your password',
@@ -52,7 +53,11 @@ export function SignInPage({ expiredAccount }: { expiredAccount?: StaffAccount }
             <title>Sign in · Waypost</title>
             <div className={classes.hero}>
                 <Brand />
-                <p className={classes.tagline}>Warn people in time. Find them when it matters.</p>
+                <p className={classes.tagline}>
+                    Warn people in time.
+                    <br />
+                    Find them when it matters.
+                </p>
                 <HillsArtwork />
             </div>
             <main className={classes.main}>
@@ -67,7 +72,11 @@ export function SignInPage({ expiredAccount }: { expiredAccount?: StaffAccount }
                             Sign in again to continue where you were.
                         </Notice>
                     )}
-                    <ErrorNotice error={signIn.error} />
+                    {signIn.error && (
+                        <Notice tone="danger">
+                            {hasStatus(signIn.error, 401) ? REFUSAL_MESSAGE : signIn.error.message}
+                        </Notice>
+                    )}
                     <TextInput
                         label="Email"
                         type="email"

@@ -54,7 +54,6 @@
 
     .tagline {
         display: block;
-        max-width: 12em;
         margin: auto 0;
         padding-block: 32px;
         color: var(--wp-white);

@@ -35,7 +35,10 @@ export function LocalizedTextInput({
 }: LocalizedTextInputProps): ReactElement {
     const id = useId();
 
-    function changeTranslation(language: Language, translation: string): void {
+    function changeTranslation(language: Language, typedText: string): void {
+        // Line breaks that a stored text already has must survive an edit.
+        const canHaveLineBreaks = isMultiline || value?.[language]?.includes('\n');
+        const translation = canHaveLineBreaks ? typedText : typedText.replaceAll('\n', ' ');
         const entries = Object.entries({ ...value, [language]: translation });
         onChange(Object.fromEntries(entries.filter(([, text]) => text !== '')));
     }
@@ -43,6 +46,7 @@ export function LocalizedTextInput({
     return (
         <Input.Wrapper
             id={id}
+            className={classes.localizedText}
             size="md"
             label={label}
             labelElement="div"
@@ -61,15 +65,10 @@ export function LocalizedTextInput({
                         leftSection={LANGUAGE_TAGS[language]}
                         classNames={{ section: classes.languageTag, input: classes.translation }}
                         autosize
-                        minRows={isMultiline ? 3 : 1}
+                        minRows={isMultiline ? 2 : 1}
                         error={Boolean(error)}
                         value={value?.[language] ?? ''}
-                        onChange={({ currentTarget: { value: text } }) =>
-                            changeTranslation(
-                                language,
-                                isMultiline ? text : text.replace(/\n/g, ''),
-                            )
-                        }
+                        onChange={(event) => changeTranslation(language, event.currentTarget.value)}
                     />
                 ))}
             </div>

@@ -224,6 +224,10 @@ a.row {
     font-weight: 500;
 }
 
+.localizedText {
+    container: localizedText / inline-size;
+}
+
 .translations {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
@@ -231,6 +235,12 @@ a.row {
 
     &:not(:last-child) {
         margin-bottom: 4px;
+    }
+}
+
+@container localizedText (min-width: 48rem) {
+    .translations {
+        grid-template-columns: repeat(3, minmax(0, 1fr));
     }
 }
 
