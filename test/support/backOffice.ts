@@ -77,3 +77,11 @@ export async function readText(locator: Locator) {
     await locator.waitFor();
     return (await locator.innerText()).replace(/\s+/g, ' ').trim();
 }
+
+/** Submits the rescue page's form and waits for the answer. */
+export async function searchHiker(page: Page, phone: string) {
+    await page.getByLabel('Mobile number').fill(phone);
+    await page.getByLabel('Reason').fill('Reported missing');
+    await clickButton(page, 'Search');
+    await page.getByText('refreshes every').waitFor();
+}

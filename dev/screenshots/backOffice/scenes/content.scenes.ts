@@ -41,7 +41,7 @@ async function previewFacilities(page: Page, rows: string[]): Promise<void> {
     });
     await page.getByRole('radio', { name: 'Remove them' }).check();
     await clickButton(page, 'Preview changes');
-    await page.getByText(/Preview for|Nothing was imported/).waitFor();
+    await page.getByText(/Preview for|cannot be imported/).waitFor();
 }
 
 export const scenes: OfficeScene[] = [
@@ -49,6 +49,8 @@ export const scenes: OfficeScene[] = [
     createScene('list', '/content/trails'),
     createScene('list-no-match', '/content/trails?search=zzz'),
     createScene('form-trail', '/content/trails', openFirstItem),
+    createScene('form-terrain', '/content/terrain', openFirstItem),
+    createScene('form-consulate', '/content/consulates', openFirstItem),
     createScene('form-first-aid', '/content/first-aid', openFirstItem),
     createScene('form-safety-guide', '/content/safety-guides/new'),
     createScene('form-attraction', '/content/attractions/new'),

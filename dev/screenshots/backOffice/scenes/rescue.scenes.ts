@@ -80,7 +80,7 @@ export const scenes: OfficeScene[] = [
         await uploadHike(page, { phone, progress: 0.7, batteryPercent: 64, returnInMs: HOUR_MS });
         await searchNumber(page, phone);
     }),
-    createScene('no-contact', async (page) => {
+    createScene('refresh-failed', async (page) => {
         const phone = '50000002';
         await uploadHike(page, { phone, progress: 0.5, batteryPercent: 8, returnInMs: -HOUR_MS });
         await searchNumber(page, phone);

@@ -19,6 +19,15 @@ export const scenes: OfficeScene[] = [
             await page.getByText('Your session has ended').waitFor();
         },
     },
+    {
+        name: 'staff-menu',
+        role: 'editor',
+        path: '/content',
+        prepare: async (page) => {
+            await page.setViewportSize({ width: 320, height: 720 });
+            await page.getByRole('button', { name: 'Menu' }).click();
+        },
+    },
     { name: 'staff-password', role: 'rescuer', path: '/password' },
     { name: 'staff-not-found', role: 'rescuer', path: '/accounts' },
     { name: 'staff-accounts', role: 'admin', path: '/accounts' },
