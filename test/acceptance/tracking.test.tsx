@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../app/src/domain/time';
 import { flushPromises } from '../../dev/gateways/clock.fake';
-import { HIKER_PHONE_NUMBER, HikerPhone, TRAILHEAD } from '../fixtures/tracking';
+import {
+    HIKER_PHONE_NUMBER,
+    HikerPhone,
+    launchTrackedPhone,
+    TRAILHEAD,
+} from '../fixtures/tracking';
 import { pressControl, renderApp } from '../support/renderApp';
 
 async function openTracking(phone = new HikerPhone()) {
@@ -152,6 +157,25 @@ it('offers another 24 hours before expiry', async () => {
     await app.advanceClock(MINUTE_MS);
 
     await pressControl('Track for another 24 hours');
+
+    expect(screen.getByText('24:00')).toBeVisible();
+});
+
+it('offers a retry, not the start form, while storage is unreadable', async () => {
+    const phone = await launchTrackedPhone();
+    phone.kill();
+    const getItem = jest.spyOn(phone.gateways.keyValueStorage, 'getItem');
+    getItem.mockImplementation(async (key) => {
+        if (key === 'tracking') {
+            throw new Error('storage is unavailable');
+        }
+        return null;
+    });
+    await openTracking(phone);
+    expect(screen.queryByRole('button', { name: 'Start tracking' })).toBeNull();
+
+    getItem.mockRestore();
+    await pressControl('Try again');
 
     expect(screen.getByText('24:00')).toBeVisible();
 });

@@ -89,6 +89,13 @@ const PERMITTED_SCENES: Record<string, (driver: PhoneDriver) => Promise<void>> =
             lifecycle.setForeground(true);
         });
     },
+    async 'storage-full'(driver) {
+        await showSession(driver);
+        await driver.page.evaluate(() => {
+            window.waypost.environment.disk.isFull = true;
+        });
+        await waitForUpload(driver);
+    },
     'ending-soon': (driver) => showSession(driver, DAY_MS - 45 * MINUTE_MS),
     async 'stop-confirmation'(driver) {
         await showSession(driver, HOUR_MS);

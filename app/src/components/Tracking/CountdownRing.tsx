@@ -47,7 +47,7 @@ export function CountdownRing({ remainingMinutes, color }: CountdownRingProps): 
                 />
             </Svg>
             <View style={styles.ringLabel}>
-                <AppText variant="figure" style={styles.countdownDigits}>
+                <AppText variant="figure" style={styles.tabularDigits}>
                     {`${padTwoDigits(hours)}:${padTwoDigits(minutes)}`}
                 </AppText>
                 <AppText variant="secondary">{t('remaining')}</AppText>

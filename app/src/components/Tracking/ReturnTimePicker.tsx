@@ -40,29 +40,34 @@ export function ReturnTimePicker({
 
     return (
         <>
-            <Card style={layout.row}>
-                <IconButton
-                    icon="minus"
-                    variant="tonal"
-                    label={t('return.earlier')}
-                    isDisabled={earlierMs === timeMs}
-                    onPress={() => setDraftMs(earlierMs)}
-                />
-                <View accessible aria-live="polite" style={styles.pickedTime}>
-                    <AppText variant="figure" style={styles.countdownDigits}>
+            <Card style={layout.tightColumn}>
+                <View style={layout.row}>
+                    <IconButton
+                        icon="minus"
+                        variant="tonal"
+                        label={t('return.earlier')}
+                        isDisabled={earlierMs === timeMs}
+                        onPress={() => setDraftMs(earlierMs)}
+                    />
+                    <AppText
+                        variant="figure"
+                        align="center"
+                        aria-live="polite"
+                        style={[layout.fill, styles.tabularDigits]}
+                    >
                         {formatter.formatTime(timeMs)}
                     </AppText>
-                    <AppText variant="secondary" align="center">
-                        {t(isToday ? 'return.today' : 'return.tomorrow', { duration })}
-                    </AppText>
+                    <IconButton
+                        icon="plus"
+                        variant="tonal"
+                        label={t('return.later')}
+                        isDisabled={laterMs === timeMs}
+                        onPress={() => setDraftMs(laterMs)}
+                    />
                 </View>
-                <IconButton
-                    icon="plus"
-                    variant="tonal"
-                    label={t('return.later')}
-                    isDisabled={laterMs === timeMs}
-                    onPress={() => setDraftMs(laterMs)}
-                />
+                <AppText variant="secondary" align="center">
+                    {t(isToday ? 'return.today' : 'return.tomorrow', { duration })}
+                </AppText>
             </Card>
             <ChipRow>
                 {PRESET_HOURS.filter((hours) => nowMs + hours * HOUR_MS <= latestMs).map(

@@ -11,7 +11,7 @@ import type { StartForm } from './useStartForm';
 /** The number, the consent text, the options and the readiness check. */
 export function StartFields({ form }: { form: StartForm }): ReactElement {
     const { t } = useTranslation('tracking');
-    const { values, hasPhoneError, changeValues } = form;
+    const { values, hasPhoneError, phoneInputRef, changeValues } = form;
     const issues = useAppSelector(selectReadinessIssues);
     // Start requests both permissions, so before the first request neither is a problem.
     const isBeforeFirstRequest = useAppSelector(
@@ -25,6 +25,7 @@ export function StartFields({ form }: { form: StartForm }): ReactElement {
         <>
             <Card>
                 <TextField
+                    ref={phoneInputRef}
                     label={t('phone.label')}
                     prefix="+852"
                     hint={t('phone.hint')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../providers/ServicesProvider';
 import type { SessionSummary } from '../../services/tracking/trackingState';
 import { useAppSelector } from '../../store/useAppSelector';
+import { useTheme } from '../../theme';
 import { Button, EmptyState, Screen } from '../ui';
 import { ActiveSession } from './ActiveSession';
 import { StartFields } from './StartFields';
@@ -14,20 +15,17 @@ import { useStopTracking } from './useStopTracking';
 
 function StartView(): ReactElement {
     const { t } = useTranslation('tracking');
+    const { isLargeText } = useTheme();
     const form = useStartForm();
+    const startButton = (
+        <Button label={t('start')} isBusy={form.isBusy} onPress={() => void form.submit()} />
+    );
+    // Large text pushes the consent off the screen, so the button then follows it unpinned.
     return (
-        <Screen
-            title={t('title')}
-            footer={
-                <Button
-                    label={t('start')}
-                    isBusy={form.isBusy}
-                    onPress={() => void form.submit()}
-                />
-            }
-        >
+        <Screen title={t('title')} footer={!isLargeText && startButton}>
             <StartHeader />
             <StartFields form={form} />
+            {isLargeText && startButton}
         </Screen>
     );
 }

@@ -5,9 +5,8 @@ export const useStyles = createStyles(({ colors }) => ({
     countdownCard: { alignItems: 'center', paddingTop: SPACING.xl },
     ring: { alignItems: 'center', justifyContent: 'center' },
     ringLabel: { position: 'absolute', alignItems: 'center' },
-    countdownDigits: { fontVariant: ['tabular-nums'] },
+    tabularDigits: { fontVariant: ['tabular-nums'] },
     fullWidth: { alignSelf: 'stretch' },
-    pickedTime: { flex: 1, alignItems: 'center' },
     entryCard: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { TripPlan } from '@waypost/common';
-import { useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useServices } from '../../providers/ServicesProvider';
 import type { StartOptions, StartResult } from '../../services/tracking/tracking.service';
@@ -9,6 +10,7 @@ import { useDialog, useLinks } from '../ui';
 export interface StartForm {
     values: Required<StartOptions>;
     hasPhoneError: boolean;
+    phoneInputRef: RefObject<TextInput | null>;
     isBusy: boolean;
     changeValues: (changedValues: Partial<StartOptions>) => void;
     /** Explains and requests the permission if needed. Resolves true when tracking is on. */
@@ -21,6 +23,7 @@ export function useStartForm(suggestedTripPlan: TripPlan = {}): StartForm {
     const { gateways, locationService, tracking } = useServices();
     const showDialog = useDialog();
     const { openSettings } = useLinks();
+    const phoneInputRef = useRef<TextInput>(null);
     const [enteredValues, setEnteredValues] = useState<Partial<StartOptions>>({});
     const [hasPhoneError, setHasPhoneError] = useState(false);
     const [isBusy, setIsBusy] = useState(false);
@@ -52,7 +55,10 @@ export function useStartForm(suggestedTripPlan: TripPlan = {}): StartForm {
     }
 
     async function explainRefusal(result: StartResult | null): Promise<void> {
-        if (result === 'storageFailed') {
+        if (result === 'invalidPhone') {
+            // The field, with its error, may have been scrolled out of view.
+            phoneInputRef.current?.focus();
+        } else if (result === 'storageFailed') {
             await showDialog({ title: t('startFailed'), message: t('common:saveFailed') });
         } else if (result === 'notAlways' || result === 'locationOff') {
             const isConfirmed = await showDialog({
@@ -85,5 +91,5 @@ export function useStartForm(suggestedTripPlan: TripPlan = {}): StartForm {
         }
     }
 
-    return { values, hasPhoneError, isBusy, changeValues, submit };
+    return { values, hasPhoneError, phoneInputRef, isBusy, changeValues, submit };
 }

@@ -5,7 +5,7 @@ export const tracking = defineTranslations({
     'intro.title': [
         'Let rescuers find you by your number',
         '讓救援人員憑電話號碼找到你',
-        '让救援人员凭手机号码找到你',
+        '让救援人员凭号码找到你',
     ],
     'intro.message': [
         'Your position is sent every 5 minutes for 24 hours, even with the screen locked.',
@@ -40,8 +40,8 @@ export const tracking = defineTranslations({
     ],
     'retention.title': [
         'Keep my route for 7 days if I don’t stop tracking',
-        '如我沒有停止追蹤，保留路線 7 日',
-        '如我没有停止追踪，保留路线 7 天',
+        '如未停止追蹤，保留路線 7 日',
+        '如未停止追踪，保留路线 7 天',
     ],
     'retention.hint': [
         'In case a search starts late',
