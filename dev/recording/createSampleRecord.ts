@@ -8,10 +8,10 @@ import { convertOffset } from './simulateMovement';
 
 type SamplePosition = Coordinate & { altitudeM?: number };
 
-/** A line to the east that winds 100 m to each side, with its points 5 to 7 m apart. */
+/** A line to the east that winds 100 m to each side, with its points about 6.6 m apart. */
 export function createWindingLine(pointCount: number): SamplePosition[] {
     return Array.from({ length: pointCount }, (_, index) => ({
-        ...convertOffset([index * 5, 100 * Math.sin(index / 25)]),
+        ...convertOffset([index * 6, 100 * Math.sin(index / 25)]),
         altitudeM: 300 + 200 * Math.sin(index / 150),
     }));
 }

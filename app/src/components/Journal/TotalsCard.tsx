@@ -6,7 +6,6 @@ import type { ActivitySummary } from '../../domain/recording/activityRecord';
 import { calculateTotals } from '../../domain/recording/journalTotals';
 import { useFormatter } from '../../providers/useFormatter';
 import { MinorFigure } from '../Record/ActivityFigures';
-import { formatDuration } from '../Record/formatFigures';
 import { Card, Figure } from '../ui';
 import { DarkTheme } from './DarkTheme';
 import { useStyles } from './style';
@@ -35,7 +34,11 @@ export function TotalsCard({ summaries }: { summaries: readonly ActivitySummary[
                         label={t('activities')}
                         value={formatter.formatInteger(totals.activityCount)}
                     />
-                    <MinorFigure label={t('time')} value={formatDuration(totals.durationS)} />
+                    <MinorFigure
+                        label={t('time')}
+                        value={(totals.durationS / 3600).toFixed(1)}
+                        unit={t('hourUnit')}
+                    />
                     <MinorFigure
                         label={t('ascent')}
                         value={formatter.formatInteger(totals.ascentM)}

@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { SECOND_MS } from '../../domain/time';
 import { useServices } from '../../providers/ServicesProvider';
 import { useNow } from '../../providers/useNow';
-import { selectRecordingKind, selectRecordingStatus } from '../../reducers/recording.selectors';
+import {
+    selectRecordingKind,
+    selectRecordingRoute,
+    selectRecordingStatus,
+} from '../../reducers/recording.selectors';
 import { useAppSelector } from '../../store/useAppSelector';
 import {
     DistanceFigure,
@@ -14,6 +18,7 @@ import {
     SpeedFigure,
     StepsFigure,
 } from './ActivityFigures';
+import { UNKNOWN_FIGURE } from './formatFigures';
 import { useStyles } from './style';
 import { useGpsQuality } from './useGpsQuality';
 import { useLiveSelector } from './useLiveSelector';
@@ -57,6 +62,21 @@ function LiveRemaining(): ReactElement | null {
     );
 }
 
+function LiveAltitude(): ReactElement {
+    const { t } = useTranslation(['recording', 'common']);
+    const altitudeM = useLiveSelector(
+        ({ locationService }) => locationService.lastFix?.altitudeM ?? null,
+    );
+    const isKnown = useGpsQuality().level === 'good' && altitudeM !== null;
+    return (
+        <MinorFigure
+            label={t('altitude')}
+            value={isKnown ? String(Math.round(altitudeM)) : UNKNOWN_FIGURE}
+            unit={t('common:unit.m')}
+        />
+    );
+}
+
 export function LiveMainFigures(): ReactElement {
     return (
         <View style={useStyles().figureRow}>
@@ -68,10 +88,12 @@ export function LiveMainFigures(): ReactElement {
 
 export function LiveMinorFigures(): ReactElement {
     const kind = useAppSelector(selectRecordingKind);
+    const hasRoute = useAppSelector(selectRecordingRoute) !== null;
     return (
         <View style={useStyles().figureRow}>
             <LiveSpeed />
             {kind === 'hike' && <LiveSteps />}
+            {(kind === 'ride' || !hasRoute) && <LiveAltitude />}
             <LiveRemaining />
         </View>
     );

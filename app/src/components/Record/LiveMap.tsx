@@ -44,6 +44,7 @@ export function LiveMap({ topInset }: { topInset: number }): ReactElement {
             position={position}
             isFollowingInitially
             fitTo={fitTo}
+            fitKey="recording"
             insets={{ top: topInset, bottom: PANEL_OVERLAP }}
             controls={<SosButton />}
         />

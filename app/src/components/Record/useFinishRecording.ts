@@ -16,7 +16,7 @@ export interface FinishFlow {
 
 /** `onFinish` gets the id of the saved record, or null when the recording was discarded. */
 export function useFinishRecording(onFinish: (recordId: string | null) => void): FinishFlow {
-    const { t } = useTranslation('recording');
+    const { t } = useTranslation(['recording', 'tracking']);
     const { recording, tracking } = useServices();
     const showDialog = useDialog();
     const [step, setStep] = useState<FinishFlow['step']>('idle');
@@ -29,7 +29,8 @@ export function useFinishRecording(onFinish: (recordId: string | null) => void):
             title: t('tracking.stopTitle'),
             message: t('tracking.stopMessage'),
             confirmLabel: t('tracking.stop'),
-            cancelLabel: t('tracking.keep'),
+            cancelLabel: t('tracking:stop.cancel'),
+            isDestructive: true,
         });
         if (isConfirmed) {
             await tracking.stop().catch(() => showToast(t('tracking.stopFailed')));

@@ -18,6 +18,8 @@ export const INITIAL_GUIDE_STATE: RouteGuideState = { offTrail: ON_TRAIL, progre
 
 /** Compares the user's position with the route that the activity follows. */
 export class RouteGuide {
+    /** The way back from the last checked fix, from a warning until the user has returned. */
+    warnedOffset: RouteOffset | null = null;
     private readonly route: PathIndex;
 
     constructor(
@@ -30,9 +32,12 @@ export class RouteGuide {
     /** Applies the off-trail rule to an accepted fix. Returns true when a warning is due. */
     checkFix(fix: Coordinate): boolean {
         const previous = this.state.offTrail;
-        const { distanceM } = this.route.findNearestProjection(fix);
+        const { distanceM, nearestPoint } = this.route.findNearestProjection(fix);
         const offTrail = advanceOffTrailState(previous, distanceM);
         this.state = { ...this.state, offTrail };
+        this.warnedOffset = offTrail.isWarned
+            ? { distanceM, bearingDegrees: calculateBearingDegrees(fix, nearestPoint) }
+            : null;
         return offTrail.isWarned && !previous.isWarned;
     }
 
@@ -43,10 +48,5 @@ export class RouteGuide {
 
     getRemainingM(): number {
         return calculateRemainingM(this.state.progress, this.route);
-    }
-
-    measureOffset(position: Coordinate): RouteOffset {
-        const { distanceM, nearestPoint } = this.route.findNearestProjection(position);
-        return { distanceM, bearingDegrees: calculateBearingDegrees(position, nearestPoint) };
     }
 }

@@ -69,11 +69,12 @@ export function advanceRouteProgress(
     position: Coordinate,
     movedM: number,
 ): RouteProgress | null {
-    const nearestM = route.findNearestProjection(position).distanceM;
-    if (nearestM > OFF_TRAIL_DISTANCE_M) {
+    const nearbyPasses = route.findProjectionsWithin(position, OFF_TRAIL_DISTANCE_M);
+    if (nearbyPasses.length === 0) {
         return previous;
     }
-    const passes = route.findProjectionsWithin(position, nearestM + PASS_TOLERANCE_M);
+    const nearestM = Math.min(...nearbyPasses.map(({ distanceM }) => distanceM));
+    const passes = nearbyPasses.filter(({ distanceM }) => distanceM <= nearestM + PASS_TOLERANCE_M);
     const forward = matchProgress(
         previous?.forward,
         passes.map(({ distanceAlongM, distanceM }) => ({ coveredM: distanceAlongM, distanceM })),

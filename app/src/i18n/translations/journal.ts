@@ -4,7 +4,7 @@ export const journal = defineTranslations({
     title: ['My journal', '我的日誌', '我的日志'],
     emptyTitle: ['No activities yet', '未有活動記錄', '还没有活动记录'],
     emptyMessage: [
-        'The hikes and rides that you record appear here.',
+        'Your hikes and rides will appear here.',
         '你記錄的遠足及單車活動會在這裏顯示。',
         '你记录的徒步和骑行会显示在这里。',
     ],
@@ -19,6 +19,7 @@ export const journal = defineTranslations({
     'filter.ride': ['Rides', '單車', '骑行'],
     totalDistance: ['Total distance', '總距離', '总距离'],
     activities: ['Activities', '活動', '活动'],
+    hourUnit: ['h', '小時', '小时'],
     time: ['Time', '時間', '用时'],
 
     'name.hike.morning': ['Morning hike', '早上遠足', '上午徒步'],

@@ -68,12 +68,11 @@ export const recording = defineTranslations({
     'tracking.startWithout': ['Start without tracking', '不追蹤，直接出發', '不追踪，直接出发'],
     'tracking.stopTitle': ['Stop hiker tracking too?', '同時停止遠足追蹤？', '同时停止徒步追踪？'],
     'tracking.stopMessage': [
-        'Stopping deletes your number and tracked route, so rescuers can no longer look them up. Keep it on until you are safely back.',
-        '停止後，你的電話號碼及追蹤路線會被刪除，救援人員將無法查看。請在安全返回後才停止。',
-        '停止后，你的电话号码和追踪路线会被删除，救援人员将无法查看。请在安全返回后再停止。',
+        'Rescuers will no longer be able to find you by your number, so keep it on until you are safely back. Your journal isn’t affected.',
+        '停止後，救援人員將無法憑號碼找到你，請在安全返回後才停止。你的日誌不受影響。',
+        '停止后，救援人员将无法凭号码找到你，请在安全返回后再停止。你的日志不受影响。',
     ],
     'tracking.stop': ['Stop tracking', '停止追蹤', '停止追踪'],
-    'tracking.keep': ['Keep tracking', '繼續追蹤', '继续追踪'],
     'tracking.stopFailed': [
         'Tracking couldn’t be stopped. Open Hiker tracking and try again.',
         '未能停止追蹤，請開啟「遠足追蹤」再試。',
@@ -108,6 +107,7 @@ export const recording = defineTranslations({
     speed: ['Speed', '速度', '速度'],
     steps: ['Steps', '步數', '步数'],
     partialSteps: ['Steps (partial)', '步數（不完整）', '步数（不完整）'],
+    altitude: ['Altitude', '海拔', '海拔'],
     remaining: ['Remaining', '尚餘', '剩余'],
     'gps.good': ['GPS ±{{accuracy}} m', 'GPS ±{{accuracy}} 米', 'GPS ±{{accuracy}} 米'],
     'gps.weak': ['Weak GPS', 'GPS 訊號弱', 'GPS 信号弱'],

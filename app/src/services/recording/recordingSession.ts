@@ -153,7 +153,7 @@ export class RecordingSession {
                 isWarningDue = this.addFix(fix) || isWarningDue;
             }
         }
-        return isWarningDue ? this.measureOffTrail() : null;
+        return isWarningDue ? this.getOffTrail() : null;
     }
 
     /** Returns what has to be stored since the previous call. */
@@ -183,7 +183,7 @@ export class RecordingSession {
             speedKmh: (this.reportedSpeedMps ?? this.track.estimateSpeedMps()) * KMH_PER_MPS,
             ...this.getStepFigures(),
             remainingM: this.guide?.getRemainingM() ?? null,
-            offTrail: this.measureOffTrail(),
+            offTrail: this.getOffTrail(),
             pointCount: this.track.pointCount,
         };
     }
@@ -228,11 +228,9 @@ export class RecordingSession {
         await this.steps?.endInterval(this.convertToTimeOfDay(endedAtMs));
     }
 
-    private measureOffTrail(): RouteOffset | null {
-        const { lastFix } = this.track;
-        return lastFix && this.guide?.state.offTrail.isWarned
-            ? this.guide.measureOffset(lastFix)
-            : null;
+    /** Null between segments, when the last checked fix may be far behind. */
+    private getOffTrail(): RouteOffset | null {
+        return this.track.lastFix && (this.guide?.warnedOffset ?? null);
     }
 
     private getStepFigures(): Pick<LiveActivity, 'steps' | 'isStepCountPartial'> {
