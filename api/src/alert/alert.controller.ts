@@ -1,11 +1,12 @@
-import { Controller, Get, Query, Req, Res } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { Controller, Get, Req, Res } from '@nestjs/common';
+import { ApiOkResponse, ApiQuery } from '@nestjs/swagger';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Public } from '../auth/access.decorators';
 import { ResponseCache } from '../content/responseCache';
 import { ChangeNotifier } from '../database/changeNotifier';
 import { Clock } from '../gateway/clock';
+import { parseInput } from '../http/validation.pipe';
 import { AlertQueryService } from './alertQuery.service';
 import { ALERTS_TOPIC } from './alertWriter.service';
 import { AlertsQueryDto, AlertsResponseDto } from './interfaces/alert.dto';
@@ -26,17 +27,18 @@ export class AlertController {
         changeNotifier.subscribe(ALERTS_TOPIC, () => this.cache.expire());
     }
 
-    /** Clients send the few most recent cursors as `since`, so those responses are cached too. */
+    /**
+     * Every phone polls this route, so it is cached by URL and validated on a cache miss only.
+     * Clients send the few most recent cursors as `since`, so those responses are cached too.
+     */
     @Get()
+    @ApiQuery({ type: AlertsQueryDto })
     @ApiOkResponse({ type: AlertsResponseDto })
-    listAlerts(
-        @Query() { since, lang }: AlertsQueryDto,
-        @Req() request: FastifyRequest,
-        @Res() reply: FastifyReply,
-    ): Promise<void> {
-        return this.cache.send(request, reply, `${lang} ${since ?? ''}`, () =>
-            this.alertQuery.getAlertsResponse(since ? new Date(since) : null, lang),
-        );
+    listAlerts(@Req() request: FastifyRequest, @Res() reply: FastifyReply): Promise<void> {
+        return this.cache.send(request, reply, request.url, async () => {
+            const { since, lang } = parseInput(AlertsQueryDto.schema, request.query);
+            return this.alertQuery.getAlertsResponse(since ? new Date(since) : null, lang);
+        });
     }
 
     private async loadRevision(): Promise<string> {
