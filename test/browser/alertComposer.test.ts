@@ -67,6 +67,16 @@ it('publishes a travel alert that ends at a Hong Kong time', async () => {
     ]);
 });
 
+it('refuses an end date without a time instead of publishing with no end', async () => {
+    const page = await composeTravelAlert();
+    await page.getByLabel('Ends at').pressSequentially('0101');
+
+    await clickButton(page, 'Publish');
+
+    await page.getByText('Enter both the date and the time').waitFor();
+    expect((await fetchAlerts(api)).items).toEqual([]);
+});
+
 it('publishes no emergency when its confirmation is declined', async () => {
     const page = await composeEmergency();
     await clickButton(page, 'Publish');

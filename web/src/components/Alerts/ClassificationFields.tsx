@@ -14,17 +14,14 @@ export interface AlertFieldProps {
 }
 
 export function TypeField({ form }: AlertFieldProps): ReactElement {
-    function changeType(type: AlertType): void {
-        form.setValues(changeClassification(form.values, { type }));
-        form.clearErrors();
-    }
-
     return (
         <Radio.Group
             size="md"
             label="Type"
             value={form.values.type}
-            onChange={(type) => changeType(type as AlertType)}
+            onChange={(type) =>
+                form.setValues(changeClassification(form.values, { type: type as AlertType }))
+            }
         >
             <div className={classes.typeOptions}>
                 {ALERT_TYPES.map((type) => {

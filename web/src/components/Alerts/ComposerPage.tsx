@@ -33,11 +33,11 @@ function PublishPanel({ composer }: { composer: Composer }): ReactElement {
                 <ErrorNotice title="Not saved" error={save.error} />
             )}
             <Button
-                type="submit"
                 color={draft.type === 'emergency' && shouldNotify ? 'red' : undefined}
                 leftSection={<Icon path={shouldNotify ? mdiSend : mdiContentSaveOutline} />}
                 loading={save.isPending}
                 disabled={conflictingAlert !== null}
+                onClick={composer.submit}
             >
                 {shouldNotify ? 'Publish' : 'Save changes'}
             </Button>
@@ -68,7 +68,8 @@ export function ComposerPage({ alert }: { alert: ManagedAlert | null }): ReactEl
                     onDiscardDraft={() => resolveConflict('discardDraft')}
                 />
             )}
-            <form className={classes.columns} noValidate onSubmit={form.onSubmit(composer.submit)}>
+            {/* Not a form element: Enter in a field would publish the alert. */}
+            <div className={classes.columns}>
                 <Stack>
                     <Panel>
                         {alert === null && <TypeField form={form} />}
@@ -103,7 +104,7 @@ export function ComposerPage({ alert }: { alert: ManagedAlert | null }): ReactEl
                 <div className={classes.sidePanel}>
                     <PublishPanel composer={composer} />
                 </div>
-            </form>
+            </div>
         </>
     );
 }

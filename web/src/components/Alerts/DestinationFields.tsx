@@ -12,7 +12,6 @@ export function DestinationFields({ form }: AlertFieldProps): ReactElement {
 
     function changeCountry(code: string | null): void {
         form.setValues({ countryCode: code, destination: code ? getCountryName(code) : {} });
-        form.clearFieldError('destination');
     }
 
     return (

@@ -2,13 +2,17 @@ import { Button, Group, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 import { DAY_MS, formatDateTimeInput, HOUR_MS } from '../../domain/formatTime';
+import { useNow } from '../ui';
 import type { AlertFieldProps } from './ClassificationFields';
 
 const DURATIONS_MS = { 'In 3 hours': 3 * HOUR_MS, 'In 1 day': DAY_MS, 'In 1 week': 7 * DAY_MS };
 
 export function ExpiryField({ form }: AlertFieldProps): ReactElement {
+    const nowMs = useNow();
+
     function expireAfter(durationMs: number): void {
-        form.setFieldValue('expiresAt', formatDateTimeInput(Date.now() + durationMs));
+        form.setFieldValue('expiresAt', formatDateTimeInput(nowMs + durationMs));
+        form.setFieldValue('isExpiryIncomplete', false);
     }
 
     return (
@@ -18,6 +22,9 @@ export function ExpiryField({ form }: AlertFieldProps): ReactElement {
                 label="Ends at (Hong Kong time)"
                 description="Leave empty to keep the alert in force until you withdraw it."
                 {...form.getInputProps('expiresAt')}
+                onBlur={({ target }) =>
+                    form.setFieldValue('isExpiryIncomplete', target.validity.badInput)
+                }
             />
             <Group gap="xs">
                 {Object.entries(DURATIONS_MS).map(([label, durationMs]) => (

@@ -55,6 +55,9 @@ export function useComposer(alert: ManagedAlert | null): Composer {
     const shouldNotify = isNotifiableChange(alert, { ...draft, withdrawnAt: null }, nowMs);
 
     async function submit(): Promise<void> {
+        if (form.validate().hasErrors) {
+            return;
+        }
         const needsConfirmation = draft.type === 'emergency' && shouldNotify;
         const recipientCount = audience?.recipientCounts.emergency;
         if (!needsConfirmation || (await confirmEmergency(draft, recipientCount))) {

@@ -22,6 +22,8 @@ export interface AlertFormValues {
     body: LocalizedText;
     /** The value of a `datetime-local` input; empty if the alert stays until it is withdrawn. */
     expiresAt: string;
+    /** The input's value is also empty while it holds a date without a time. */
+    isExpiryIncomplete: boolean;
 }
 
 export const EMPTY_ALERT_FORM: AlertFormValues = {
@@ -33,6 +35,7 @@ export const EMPTY_ALERT_FORM: AlertFormValues = {
     title: {},
     body: {},
     expiresAt: '',
+    isExpiryIncomplete: false,
 };
 
 export function createFormValues(alert: ManagedAlert): AlertFormValues {
@@ -45,6 +48,7 @@ export function createFormValues(alert: ManagedAlert): AlertFormValues {
         title: alert.title,
         body: alert.body,
         expiresAt: alert.expiresAt === null ? '' : formatDateTimeInput(alert.expiresAt),
+        isExpiryIncomplete: false,
     };
 }
 
@@ -74,7 +78,9 @@ export function createDraft(values: AlertFormValues): AlertDraft {
 export function validateAlertForm(values: AlertFormValues, nowMs: number): FieldErrors {
     const draft = createDraft(values);
     const errors = validateForm(alertDraftSchema, draft);
-    if (!isAlertActive({ expiresAt: draft.expiresAt, withdrawnAt: null }, nowMs)) {
+    if (values.isExpiryIncomplete) {
+        errors.expiresAt = 'Enter both the date and the time, or clear the field';
+    } else if (!isAlertActive({ expiresAt: draft.expiresAt, withdrawnAt: null }, nowMs)) {
         errors.expiresAt = 'Choose a time in the future';
     }
     return errors;
