@@ -5,7 +5,7 @@ import { FeedFetcher } from '@waypost/api/feed/feedFetcher';
 import { FEED_NAMES } from '@waypost/common';
 
 import { createCapturedFeeds } from './feeds/capturedFeeds';
-import { publishSampleEmergency } from './feeds/publishSampleEmergency';
+import { publishSampleEmergency, withdrawSampleEmergency } from './feeds/sampleEmergency';
 import { SAMPLE_FEEDS } from './feeds/sampleFeeds';
 import type { StandIn } from './standIn';
 
@@ -28,7 +28,9 @@ export async function createFeedStandIn(openDataDirectory: string | undefined): 
             for (const name of FEED_NAMES) {
                 await application.get(FeedService).pollFeed(name);
             }
-            if (!openDataDirectory) {
+            if (openDataDirectory) {
+                await withdrawSampleEmergency(application);
+            } else {
                 await publishSampleEmergency(application);
             }
         },

@@ -50,6 +50,7 @@ export class FanOutHarness {
         this.worker = fork(path.join(__dirname, 'runPushWorker.ts'), [this.server.origin], {
             execArgv: ['--import', 'tsx'],
             env: {
+                NODE_ENV: 'production',
                 DATABASE_URL: this.database.url,
                 APP_SECRET: randomBytes(48).toString('base64'),
                 LOG_LEVEL: 'warn',

@@ -2,7 +2,7 @@ import { exitWithError } from '@waypost/api/cli/exitWithError';
 import { createApplication } from '@waypost/api/createApplication';
 import { PushSenders } from '@waypost/api/push/pushSenders';
 
-import { publishSampleEmergency } from '../api/feeds/publishSampleEmergency';
+import { publishSampleEmergency } from '../api/feeds/sampleEmergency';
 import { createLocalSenders } from './createLocalSenders';
 
 /** The child process of `FanOutHarness`: an API that runs jobs and publishes on request. */

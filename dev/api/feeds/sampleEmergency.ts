@@ -33,3 +33,12 @@ export async function publishSampleEmergency(application: INestApplicationContex
             .publishAlert(null, { id: ALERT_ID, draft: DRAFT }, { isSample: true });
     }
 }
+
+/** Keeps the sample of an earlier run from standing among the real alerts. */
+export async function withdrawSampleEmergency(application: INestApplicationContext): Promise<void> {
+    const { manager } = application.get(DataSource);
+    const alert = await manager.findOneBy(AlertEntity, { id: ALERT_ID });
+    if (alert?.withdrawnAt === null) {
+        await application.get(AlertEditingService).withdrawAlert(null, ALERT_ID, alert.version);
+    }
+}
