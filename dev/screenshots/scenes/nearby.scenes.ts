@@ -27,7 +27,7 @@ function defineScene(
 
 export const scenes: Scene[] = [
     defineScene('list', MONG_KOK),
-    defineScene('map', MONG_KOK, (driver) => driver.tap('info:nearby.showMap')),
+    defineScene('map', MONG_KOK, (driver) => driver.tap('map:showMap')),
     defineScene('no-first-aid', MONG_KOK, (driver) => driver.tap('info:nearby.type.firstAid')),
     defineScene('location-denied', null),
     defineScene('district', null, (driver) =>

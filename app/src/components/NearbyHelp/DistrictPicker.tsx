@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { LocationPrompt } from '../Location/LocationPrompt';
-import { Banner, Chip, OptionList, SectionHeader } from '../ui';
+import { Banner, Chip, ListRow, RowGroup, SectionHeader } from '../ui';
 import { useDistrictName } from '../Weather/useDistrictName';
 import { useStyles } from './style';
 import type { SearchOrigin } from './useSearchOrigin';
@@ -35,11 +35,15 @@ export function DistrictPicker({ origin }: { origin: SearchOrigin }): ReactEleme
             )}
             <SectionHeader title={t('district.choose')} />
             {isLargeText ? (
-                <OptionList
-                    options={DISTRICT_IDS.map((id) => ({ value: id, label: getDistrictName(id) }))}
-                    value={origin.districtId}
-                    onChange={origin.chooseDistrict}
-                />
+                <RowGroup>
+                    {DISTRICT_IDS.map((id) => (
+                        <ListRow
+                            key={id}
+                            title={getDistrictName(id)}
+                            onPress={() => origin.chooseDistrict(id)}
+                        />
+                    ))}
+                </RowGroup>
             ) : (
                 <View style={styles.districts}>
                     {DISTRICT_IDS.map((id) => (

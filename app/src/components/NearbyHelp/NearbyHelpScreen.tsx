@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton } from '../Helplines/EmergencyCallButton';
-import { IconButton, Screen } from '../ui';
+import { MapToggle } from '../Map/MapToggle';
+import { Screen } from '../ui';
 import { DistrictPicker } from './DistrictPicker';
 import { FacilityResults } from './FacilityResults';
 import { useSearchOrigin } from './useSearchOrigin';
@@ -26,13 +27,7 @@ export function NearbyHelpScreen(): ReactElement {
         <Screen
             title={t('nearby.title')}
             isScrollable={false}
-            headerActions={
-                <IconButton
-                    icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
-                    label={t(isMapShown ? 'nearby.showList' : 'nearby.showMap')}
-                    onPress={() => setIsMapShown(!isMapShown)}
-                />
-            }
+            headerActions={<MapToggle isMapShown={isMapShown} onChange={setIsMapShown} />}
         >
             <FacilityResults
                 origin={origin}

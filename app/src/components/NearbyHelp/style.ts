@@ -7,7 +7,7 @@ export const useStyles = createStyles(({ isLargeText }) => ({
         alignItems: 'center',
         gap: SPACING.sm,
         minHeight: MIN_TOUCH_SIZE,
-        marginVertical: -SPACING.md,
+        marginVertical: isLargeText ? -SPACING.xs : -SPACING.md,
     },
     facilityHeader: {
         flexDirection: isLargeText ? 'column' : 'row',

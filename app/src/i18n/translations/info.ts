@@ -93,8 +93,6 @@ export const info = defineTranslations({
         '由{{name}}中心算起',
     ],
     'nearby.directionsTo': ['Directions to {{name}}', '前往{{name}}的路線', '前往{{name}}的路线'],
-    'nearby.showMap': ['Show map', '顯示地圖', '显示地图'],
-    'nearby.showList': ['Show list', '顯示列表', '显示列表'],
     'nearby.searching': ['Finding your position…', '正在確定你的位置…', '正在确定你的位置…'],
     'nearby.searchingHint': [
         'You can pick a district instead.',
