@@ -18,27 +18,33 @@ import { KeyService } from '../key/key.service';
 const MAX_POINTS_PER_SEARCH = 100_000;
 const MAX_ISO_TIME_MS = Date.parse('9999-12-31T00:00:00Z');
 
-const SEARCH_STATEMENT = `
-    WITH session AS (
-        SELECT *, count(*) OVER () AS session_count
-        FROM tracking_session WHERE phone = $1 AND retained_until > $2
-    )
-    SELECT left(encode(sha256(id_hash), 'hex'), 12) AS reference,
+const SESSIONS_STATEMENT = `
+    SELECT key, left(encode(sha256(id_hash), 'hex'), 12) AS reference,
         started_at AS "startedAt", expires_at AS "expiresAt", retained_until AS "retainedUntil",
         last_upload_at AS "lastUploadAt", battery_percent AS "batteryPercent",
-        trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs",
-        (
-            SELECT coalesce(json_strip_nulls(json_agg(point ORDER BY point.t)), '[]')
-            FROM (
-                SELECT lat, lng, t, accuracy_m AS "accuracyM", altitude_m AS "altitudeM"
-                FROM tracking_point WHERE session_key = session.key
-                ORDER BY t DESC LIMIT greatest(1, $3 / session_count)
-            ) AS point
-        ) AS points
-    FROM session
+        trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs"
+    FROM tracking_session WHERE phone = $1 AND retained_until > $2
     ORDER BY coalesce(last_upload_at, started_at) DESC, key DESC`;
 
+/** The newest $2 points of each session in $1. */
+const POINTS_STATEMENT = `
+    SELECT key, lat, lng, t::float8, accuracy_m AS "accuracyM", altitude_m AS "altitudeM"
+    FROM unnest($1::bigint[]) AS key, LATERAL (
+        SELECT * FROM tracking_point WHERE session_key = key ORDER BY t DESC LIMIT $2
+    ) AS point
+    ORDER BY point.t`;
+
+interface PointRow {
+    key: string;
+    lat: number;
+    lng: number;
+    t: number;
+    accuracyM: number | null;
+    altitudeM: number | null;
+}
+
 interface SessionRow {
+    key: string;
     reference: string;
     startedAt: Date;
     expiresAt: Date;
@@ -47,7 +53,6 @@ interface SessionRow {
     batteryPercent: number | null;
     tripPlan: TripPlan | null;
     clockOffsetMs: number;
-    points: TrackingPoint[];
 }
 
 /** Clamped, so that one session's absurd times cannot make the whole response invalid. */
@@ -63,7 +68,17 @@ function correctTripPlan(tripPlan: TripPlan | null, clockOffsetMs: number): Trip
     return { ...tripPlan, plannedReturnAt: new Date(returnMs).toISOString() };
 }
 
-function toRescueSession({ clockOffsetMs, ...row }: SessionRow, now: Date): RescueSession {
+function toTrackingPoint(row: PointRow, clockOffsetMs: number): TrackingPoint {
+    return {
+        lat: row.lat,
+        lng: row.lng,
+        t: toServerTimeMs(row.t, clockOffsetMs),
+        accuracyM: row.accuracyM ?? undefined,
+        altitudeM: row.altitudeM ?? undefined,
+    };
+}
+
+function toRescueSession(row: SessionRow, points: PointRow[], now: Date): RescueSession {
     return {
         reference: row.reference,
         state: row.expiresAt > now ? 'active' : 'expired',
@@ -72,11 +87,8 @@ function toRescueSession({ clockOffsetMs, ...row }: SessionRow, now: Date): Resc
         retainedUntil: row.retainedUntil.toISOString(),
         lastUploadAt: row.lastUploadAt?.toISOString() ?? null,
         batteryPercent: row.batteryPercent,
-        tripPlan: correctTripPlan(row.tripPlan, clockOffsetMs),
-        points: row.points.map((point) => ({
-            ...point,
-            t: toServerTimeMs(point.t, clockOffsetMs),
-        })),
+        tripPlan: correctTripPlan(row.tripPlan, row.clockOffsetMs),
+        points: points.map((point) => toTrackingPoint(point, row.clockOffsetMs)),
     };
 }
 
@@ -105,14 +117,21 @@ export class RescueService {
             details: { reason: maskPhoneInText(reason, phone) },
         });
         const now = this.clock.getNow();
-        const rows = await this.dataSource.query<SessionRow[]>(SEARCH_STATEMENT, [
-            phone,
-            now,
-            MAX_POINTS_PER_SEARCH,
-        ]);
+        const rows = await this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [phone, now]);
+        const pointsByKey = await this.findPoints(rows.map(({ key }) => key));
         return {
             searchedAt: now.toISOString(),
-            sessions: rows.map((row) => toRescueSession(row, now)),
+            sessions: rows.map((row) => toRescueSession(row, pointsByKey.get(row.key) ?? [], now)),
         };
+    }
+
+    private async findPoints(sessionKeys: string[]): Promise<Map<string, PointRow[]>> {
+        const pointsByKey = new Map(sessionKeys.map((key) => [key, [] as PointRow[]]));
+        const points = await this.dataSource.query<PointRow[]>(POINTS_STATEMENT, [
+            sessionKeys,
+            Math.ceil(MAX_POINTS_PER_SEARCH / Math.max(sessionKeys.length, 1)),
+        ]);
+        points.forEach((point) => pointsByKey.get(point.key)?.push(point));
+        return pointsByKey;
     }
 }

@@ -48,6 +48,22 @@ it('lists the session with the most recent contact first', async () => {
     expect(sessions.map(({ batteryPercent }) => batteryPercent)).toEqual([40, null]);
 });
 
+it('keeps the newest points when very many sessions share a number', async () => {
+    const client = await startTracking(api);
+    const { nowMs } = client;
+    const times = Array.from({ length: 101 }, (_, index) => nowMs - 101 + index);
+    await client.upload(times.map((t) => createPoint(t)));
+    await api.query(
+        `INSERT INTO tracking_session (id_hash, phone, started_at, expires_at, retained_until)
+        SELECT int4send(n), phone, started_at - interval '1 h', expires_at, retained_until
+        FROM tracking_session, generate_series(1, 999) AS n WHERE phone = $1`,
+        [client.phone],
+    );
+
+    // 1,000 sessions share 100,000 points.
+    expect(await client.findPointTimes()).toEqual(times.slice(-100));
+});
+
 it('never shows the session id', async () => {
     const { phone, sessionId } = await startTracking(api);
 
