@@ -12,7 +12,7 @@ import { readRecords, type ImportFile } from './readers/readRecords';
 import { RecordMapper, type ItemInput } from './recordMapper';
 import type { SourceRecord } from './sourceRecord';
 
-const BYTES_PER_MB = 1024 * 1024;
+export const BYTES_PER_MB = 1024 * 1024;
 const ID_HASH_LENGTH = 10;
 const MAX_ID_SLUG_LENGTH = 80;
 

@@ -1,9 +1,9 @@
 import { BadRequestException, PayloadTooLargeException } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
+import { BYTES_PER_MB } from './parseImportFiles';
 import type { ImportFile } from './readers/readRecords';
 
-const BYTES_PER_MB = 1024 * 1024;
 /** Room for the part headers of the largest number of files. */
 const MULTIPART_OVERHEAD_BYTES = BYTES_PER_MB;
 
