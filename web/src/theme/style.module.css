@@ -24,6 +24,15 @@
     font-weight: 500;
 }
 
+.chip[data-checked]:not([data-disabled]) {
+    color: var(--wp-on-primary);
+}
+
+.chip:not([data-checked], [data-disabled]) {
+    border: 1px solid var(--wp-input-border);
+    background: var(--wp-card);
+}
+
 .choice:not(:checked) {
     border: 2px solid var(--wp-input-border);
 }

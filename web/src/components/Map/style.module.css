@@ -98,6 +98,7 @@
 }
 
 .frame .postLabel {
+    z-index: 1;
     margin-left: 7px;
     padding: 0 5px;
     border-radius: 4px;
