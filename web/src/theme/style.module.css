@@ -20,11 +20,11 @@
 
 .chip {
     --chip-size: 3rem;
-    --chip-icon-color: var(--wp-on-primary);
     font-weight: 500;
 }
 
 .chip[data-checked]:not([data-disabled]) {
+    --chip-icon-color: var(--wp-on-primary);
     color: var(--wp-on-primary);
 }
 
