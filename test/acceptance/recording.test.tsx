@@ -229,6 +229,17 @@ describe('the Record screen', () => {
         expect(phone.activity?.status).toBe('paused');
     });
 
+    it('opens SOS with one tap', async () => {
+        await openRecord();
+        fireEvent(screen.getByTestId('route-map'), 'layout', {
+            nativeEvent: { layout: { width: 390, height: 600 } },
+        });
+
+        await pressControl('SOS');
+
+        expect(screen.getByRole('heading', { name: 'SOS' })).toBeVisible();
+    });
+
     it('offers Resume and Save after a kill', async () => {
         const phone = await RecordingPhone.startRecording();
         await phone.walkEast(0, 200, WALK_OPTIONS);

@@ -28,7 +28,7 @@ export const ActivityRow = memo(function ActivityRow({
 }: {
     summary: ActivitySummary;
 }): ReactElement {
-    const { t } = useTranslation('recording');
+    const { t } = useTranslation(['recording', 'common']);
     const formatter = useFormatter();
     const styles = useStyles();
     const layout = useLayoutStyles();
@@ -41,7 +41,7 @@ export const ActivityRow = memo(function ActivityRow({
         formatter.formatMinutes(Math.round(durationS / 60)),
     ];
     const ascent = ascentM
-        ? [`↑\u00a0${formatter.formatInteger(ascentM)}\u00a0${t('unit.m', { ns: 'common' })}`]
+        ? [`↑\u00a0${formatter.formatInteger(ascentM)}\u00a0${t('common:unit.m')}`]
         : [];
     return (
         <Touchable

@@ -1,9 +1,9 @@
 import { createStyles, RADIUS, SPACING } from '../../theme';
 
-export const THUMBNAIL_SIZE = 104;
+const THUMBNAIL_SIZE = 104;
 export const SHARE_MAP_SIZE = { width: 360, height: 300 };
 
-export const useStyles = createStyles(({ colors, isLargeText }) => ({
+export const useStyles = createStyles(({ colors }) => ({
     row: {
         flexDirection: 'row',
         overflow: 'hidden',
@@ -23,7 +23,7 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
     figureRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        gap: isLargeText ? SPACING.lg : SPACING.sm,
+        gap: SPACING.sm,
     },
     shareStage: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
     shareCard: { width: SHARE_MAP_SIZE.width, backgroundColor: colors.teal },

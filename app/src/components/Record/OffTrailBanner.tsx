@@ -35,10 +35,10 @@ export function OffTrailBanner({ kind }: { kind: ActivityKind }): ReactElement |
                 </View>
             )}
             <View style={layout.fill}>
-                <AppText variant={isLargeText ? 'tab' : 'cardTitle'} color="black">
+                <AppText variant={isLargeText ? 'label' : 'cardTitle'} color="black">
                     {title}
                 </AppText>
-                <AppText variant={isLargeText ? 'tab' : 'chip'} color="black">
+                <AppText variant="chip" color="black">
                     {body}
                 </AppText>
             </View>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../providers/ServicesProvider';
 import { selectRecordingKind, selectRecordingStatus } from '../../reducers/recording.selectors';
 import { useAppSelector } from '../../store/useAppSelector';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
 import { TrackingStatusLine } from '../Tracking/TrackingStatusLine';
 import { EmptyState, IconButton, Screen, useBottomInset } from '../ui';
 import { LiveMainFigures, LiveMinorFigures } from './LiveFigures';
@@ -42,6 +42,7 @@ export function RecordScreen(): ReactElement {
     const { t } = useTranslation();
     const { locationService } = useServices();
     const styles = useStyles();
+    const { isLargeText } = useTheme();
     const navigation = useNavigation();
     const headerTop = useSafeAreaInsets().top + SPACING.sm;
     const bottomInset = useBottomInset();
@@ -74,11 +75,17 @@ export function RecordScreen(): ReactElement {
                         label={t('back')}
                         onPress={() => navigation.goBack()}
                     />
-                    <OffTrailBanner kind={kind} />
+                    {!isLargeText && (
+                        <View style={styles.floatingBanner}>
+                            <OffTrailBanner kind={kind} />
+                        </View>
+                    )}
                 </View>
             </View>
             <View style={[styles.panel, { paddingBottom: bottomInset }]}>
                 <ScrollView style={styles.panelScroll} contentContainerStyle={styles.panelContent}>
+                    {/* Over the map, large text would cover the SOS button. */}
+                    {isLargeText && <OffTrailBanner kind={kind} />}
                     <RecordNotices status={status} />
                     <View style={styles.statusRow}>
                         <RecordingStatusLabel status={status} />

@@ -1,6 +1,6 @@
+import type { ActivityKind } from '../../domain/recording/activityRecord';
 import { padTwoDigits } from '../../services/formatter';
 import type { IconName } from '../ui';
-import type { ActivityKind } from '../../domain/recording/activityRecord';
 
 export const UNKNOWN_FIGURE = '—';
 

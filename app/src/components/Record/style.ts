@@ -16,7 +16,6 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         pointerEvents: 'box-none',
     },
     offTrailBanner: {
-        flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,
@@ -24,6 +23,7 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         borderRadius: RADIUS.card,
         backgroundColor: colors.amber,
     },
+    floatingBanner: { flex: 1, pointerEvents: 'none' },
     directionArrow: {
         width: 36,
         height: 36,
@@ -59,8 +59,8 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         columnGap: SPACING.md,
     },
     figureRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    mainFigure: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : '45%' },
-    minorFigure: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : '30%' },
+    mainFigure: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '45%' },
+    minorFigure: { flexGrow: 1, flexBasis: isLargeText ? '45%' : '30%' },
     buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     growingButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 }));

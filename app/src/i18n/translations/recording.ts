@@ -27,9 +27,9 @@ export const recording = defineTranslations({
     ],
     'permission.location': ['Location', '位置', '位置'],
     'permission.locationReason': [
-        'Draws your route, which stays on this phone',
-        '用來繪畫你的路線，路線只存於這部手機',
-        '用于绘制你的路线，路线只保存在此手机',
+        'Draws and measures your route',
+        '用來繪畫及量度你的路線',
+        '用于绘制和测量你的路线',
     ],
     'permission.motion': ['Motion and fitness', '運動與健身', '运动与健身'],
     'permission.motionReason': ['Counts your steps', '用來計算步數', '用于计算步数'],
