@@ -1,6 +1,10 @@
 import type { Coordinate } from '@waypost/common';
 
 export const EMERGENCY_NUMBER = '999';
+/** The Immigration Department's Assistance to Hong Kong Residents Unit. */
+export const RESIDENTS_HOTLINE = '+8521868';
+/** The Foreign Ministry's consular protection hotline. */
+export const CONSULAR_HOTLINE = '+861012308';
 
 export function createCallUrl(phone: string): string {
     return `tel:${phone.replace(/#/g, '%23')}`;

@@ -11,6 +11,8 @@ export const FONT_FAMILY = 'DM Sans';
 export const TEXT_VARIANTS = {
     title: { fontSize: 32, lineHeight: 40, fontWeight: '700', maxScale: 1.3 },
     figure: { fontSize: 34, lineHeight: 42, fontWeight: '700', maxScale: 1.25 },
+    poster: { fontSize: 44, lineHeight: 64, fontWeight: '700', maxScale: 1 },
+    phrase: { fontSize: 19, lineHeight: 28, fontWeight: '700', maxScale: 1.7 },
     headline: { fontSize: 24, lineHeight: 30, fontWeight: '700', maxScale: 1.5 },
     section: { fontSize: 20, lineHeight: 26, fontWeight: '700', maxScale: 1.6 },
     header: { fontSize: 20, lineHeight: 26, fontWeight: '700', maxScale: 1.35 },

@@ -104,6 +104,7 @@ export function AlertListScreen({ route }: ScreenProps<'AlertList'>): ReactEleme
             <ResourceView resource={alerts}>
                 {() => (
                     <CardList
+                        scrollResetKey={`${filter} ${query}`}
                         data={[...activeAlerts, ...endedAlerts]}
                         keyExtractor={(alert) => alert.id}
                         onRefresh={alerts.refresh}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordCard } from '../Record/RecordCard';
 import { TrackingCard } from '../Tracking/TrackingCard';
+import { FeaturedTrails } from '../Trails/FeaturedTrails';
 import { FeatureTile, ListRow, RowGroup, Screen, TileGrid } from '../ui';
 
 export function OutdoorScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function OutdoorScreen(): ReactElement {
                     onPress={() => navigation.navigate('Cycling')}
                 />
             </TileGrid>
+            <FeaturedTrails />
             <RecordCard />
             <RowGroup>
                 <ListRow

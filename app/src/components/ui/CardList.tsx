@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from './Screen';
@@ -14,18 +14,26 @@ interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
     ref?: Ref<FlashListRef<Item>>;
     /** Content that scrolls away above the items. */
     header?: ReactNode;
+    /** The list returns to its top when this changes, such as a search query. */
+    scrollResetKey?: unknown;
     onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualized list of cards, for a `Screen` with `isScrollable={false}`. */
 export function CardList<Item>({
     header,
+    scrollResetKey,
     onRefresh,
     ...listProps
 }: CardListProps<Item>): ReactElement {
     const styles = useScreenStyles();
+    const listRef = useRef<FlashListRef<Item>>(null);
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [scrollResetKey]);
     return (
         <FlashList
+            ref={listRef}
             ItemSeparatorComponent={Separator}
             ListHeaderComponent={header ? <View style={styles.listHeader}>{header}</View> : null}
             contentContainerStyle={{ paddingBottom: useBottomInset() }}

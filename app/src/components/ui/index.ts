@@ -18,6 +18,7 @@ export * from './ResourceView';
 export * from './Screen';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Tag';
 export * from './TextField';
 export * from './Toast';
 export * from './TopTabs';

@@ -17,6 +17,7 @@ export const useLayoutStyles = createStyles(() => ({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+    buttonInRow: { flexGrow: 1, flexBasis: 130 },
     column: { gap: SPACING.md },
     tightColumn: { gap: SPACING.xs },
 }));
@@ -106,6 +107,15 @@ export const useCardStyles = createStyles(({ colors, isLargeText }) => ({
         borderRadius: RADIUS.card,
         paddingHorizontal: SPACING.md,
         paddingVertical: SPACING.sm,
+    },
+    tag: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.xs,
+        maxWidth: '100%',
+        paddingHorizontal: SPACING.sm,
+        paddingVertical: SPACING.xs,
+        borderRadius: RADIUS.sm,
     },
     figureValue: {
         flexDirection: 'row',

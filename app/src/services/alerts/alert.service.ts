@@ -3,10 +3,10 @@ import { alertsResponseSchema, type AlertsResponse } from '@waypost/common';
 import { mergeAlerts } from '../../domain/alerts';
 import type { ObservableValue } from '../../domain/observableValue';
 import { SECOND_MS } from '../../domain/time';
-import type { CancelTimer } from '../../gateways/clock.gateway';
 import type { Gateways } from '../../gateways/gateways';
 import type { CachedResource, ResourceState } from '../content/cachedResource';
 import type { ContentService } from '../content/content.service';
+import { pollInForeground } from '../pollInForeground';
 import type { SettingsService } from '../settings.service';
 
 /** A withdrawal sends no push, and the user may have switched a topic off. */
@@ -20,7 +20,6 @@ type AlertDependencies = Pick<Gateways, 'clock' | 'lifecycle'> & {
 export class AlertService {
     readonly state: ObservableValue<ResourceState<AlertsResponse>>;
     private readonly resource: CachedResource<AlertsResponse>;
-    private cancelPoll: CancelTimer | null = null;
 
     constructor(private readonly dependencies: AlertDependencies) {
         this.resource = dependencies.content.createResource({
@@ -37,23 +36,11 @@ export class AlertService {
     }
 
     async initialize(): Promise<void> {
-        this.dependencies.lifecycle.onForegroundChange(() => this.schedulePoll());
-        this.schedulePoll();
+        pollInForeground(this.dependencies, () => void this.refresh(), ALERT_POLL_INTERVAL_MS);
         await this.resource.load();
     }
 
     refresh(): Promise<void> {
         return this.resource.refresh();
-    }
-
-    private schedulePoll(): void {
-        const { clock, lifecycle } = this.dependencies;
-        this.cancelPoll?.();
-        if (lifecycle.isInForeground()) {
-            this.cancelPoll = clock.setTimer(() => {
-                void this.refresh();
-                this.schedulePoll();
-            }, ALERT_POLL_INTERVAL_MS);
-        }
     }
 }
