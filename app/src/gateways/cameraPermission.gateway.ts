@@ -1,1 +1,7 @@
-export type CameraPermissionGateway = object;
+import type { PermissionStatus } from './permission';
+
+/** The torch needs this permission too. */
+export interface CameraPermissionGateway {
+    getPermission(): Promise<PermissionStatus>;
+    requestPermission(): Promise<PermissionStatus>;
+}

@@ -1,9 +1,11 @@
 import { ObservableValue } from '../../domain/observableValue';
 
-export type FlashlightState = object;
+export interface FlashlightState {
+    source: 'torch' | 'screen' | null;
+}
 
 export class FlashlightService {
-    readonly state = new ObservableValue<FlashlightState>({});
+    readonly state = new ObservableValue<FlashlightState>({ source: null });
 
     constructor(private readonly dependencies: object) {}
 

@@ -1,0 +1,6 @@
+import type { RootState } from './root.reducer';
+
+/** Only one camera view can be active: mount no other while this is true. */
+export function selectIsTorchInUse(state: RootState): boolean {
+    return state.flashlight.source === 'torch';
+}
