@@ -1,4 +1,4 @@
-import { Button, Chip, Group, NativeSelect, Pagination, TextInput } from '@mantine/core';
+import { Button, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
 import { mdiBellCheckOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { ALERT_TYPES, type ManagedAlert } from '@waypost/common';
@@ -8,7 +8,7 @@ import { Link } from 'react-router';
 import { alertListQuery } from '../../api/alerts.api';
 import { filterAlerts, type AlertFilter } from '../../domain/alerts/describeAlert';
 import { MINUTE_MS } from '../../domain/formatTime';
-import { EmptyState, Icon, PageHeader, QueryView, RowList, useNow } from '../ui';
+import { EmptyState, Icon, PageHeader, Pager, QueryView, RowList, useNow } from '../ui';
 import { AlertRow } from './AlertRow';
 import { ALERT_TYPE_STYLES } from './alertTypes';
 import classes from './style.module.css';
@@ -46,6 +46,10 @@ function AlertList({ alerts }: { alerts: ManagedAlert[] }): ReactElement {
     const matches = filterAlerts(alerts, filter, nowMs);
     const pageCount = Math.ceil(matches.length / PAGE_SIZE);
     const page = Math.min(requestedPage, pageCount);
+    const statusOptions = (['active', 'ended'] as const).map((status) => {
+        const alertCount = filterAlerts(alerts, { ...filter, status }, nowMs).length;
+        return { value: status, label: `${STATUS_LABELS[status]} (${alertCount})` };
+    });
 
     function changeFilter(change: Partial<AlertFilter>): void {
         setFilter({ ...filter, ...change });
@@ -55,20 +59,13 @@ function AlertList({ alerts }: { alerts: ManagedAlert[] }): ReactElement {
     return (
         <>
             <div className={classes.filters}>
-                <Group gap="xs" role="radiogroup" aria-label="Status">
-                    {(['active', 'ended'] as const).map((status) => (
-                        <Chip
-                            key={status}
-                            type="radio"
-                            name="status"
-                            checked={filter.status === status}
-                            onChange={() => changeFilter({ status })}
-                        >
-                            {STATUS_LABELS[status]} (
-                            {filterAlerts(alerts, { ...filter, status }, nowMs).length})
-                        </Chip>
-                    ))}
-                </Group>
+                <SegmentedControl
+                    aria-label="Status"
+                    classNames={{ root: classes.segments, label: classes.segment }}
+                    data={statusOptions}
+                    value={filter.status}
+                    onChange={(status) => changeFilter({ status: status as AlertFilter['status'] })}
+                />
                 <TextInput
                     className={classes.search}
                     type="search"
@@ -96,13 +93,15 @@ function AlertList({ alerts }: { alerts: ManagedAlert[] }): ReactElement {
                     ))}
                 </RowList>
             )}
-            <Pagination
-                hideWithOnePage
-                withControls={false}
-                total={pageCount}
-                value={page}
-                onChange={setRequestedPage}
-            />
+            {pageCount > 1 && (
+                <Pager
+                    summary={`Page ${page} of ${pageCount}`}
+                    hasPrevious={page > 1}
+                    hasNext={page < pageCount}
+                    onPrevious={() => setRequestedPage(page - 1)}
+                    onNext={() => setRequestedPage(page + 1)}
+                />
+            )}
         </>
     );
 }

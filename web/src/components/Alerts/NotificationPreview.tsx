@@ -40,7 +40,7 @@ export function NotificationPreview({ draft }: { draft: AlertDraft }): ReactElem
         <>
             <SegmentedControl
                 aria-label="Preview language"
-                classNames={{ label: classes.languageOption }}
+                classNames={{ root: classes.segments, label: classes.segment }}
                 data={LANGUAGE_OPTIONS}
                 value={language}
                 onChange={(value) => setLanguage(value as Language)}

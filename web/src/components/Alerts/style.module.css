@@ -89,12 +89,25 @@
     }
 }
 
-.languageOption {
+.segments {
+    padding: 0;
+    background: var(--wp-card);
+    box-shadow: inset 0 0 0 1px var(--wp-input-border);
+}
+
+.segment {
     display: grid;
     place-items: center;
-    min-height: 48px;
+    min-height: 3rem;
+    padding-inline: 1rem;
+    border-radius: 10px;
     color: var(--wp-text);
     font-size: 0.9375rem;
+
+    &[data-active] {
+        background: var(--wp-primary);
+        color: var(--wp-on-primary);
+    }
 }
 
 .lockScreen {
