@@ -8,6 +8,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import { selectRecordingKind, selectRecordingStatus } from '../../reducers/recording.selectors';
 import { useAppSelector } from '../../store/useAppSelector';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
+import { useMeasuredSize } from '../Map/useMeasuredSize';
 import { TrackingStatusLine } from '../Tracking/TrackingStatusLine';
 import { EmptyState, IconButton, Screen, useBottomInset } from '../ui';
 import { LiveMainFigures, LiveMinorFigures } from './LiveFigures';
@@ -45,6 +46,7 @@ export function RecordScreen(): ReactElement {
     const { isLargeText } = useTheme();
     const navigation = useNavigation();
     const headerTop = useSafeAreaInsets().top + SPACING.sm;
+    const [headerSize, handleHeaderLayout] = useMeasuredSize();
     const bottomInset = useBottomInset();
     const status = useAppSelector(selectRecordingStatus);
     const kind = useAppSelector(selectRecordingKind);
@@ -67,8 +69,8 @@ export function RecordScreen(): ReactElement {
     return (
         <View style={styles.screen}>
             <View style={styles.mapArea}>
-                <LiveMap topInset={headerTop + MIN_TOUCH_SIZE} />
-                <View style={[styles.mapHeader, { top: headerTop }]}>
+                <LiveMap topInset={headerTop + (headerSize?.height ?? MIN_TOUCH_SIZE)} />
+                <View onLayout={handleHeaderLayout} style={[styles.mapHeader, { top: headerTop }]}>
                     <IconButton
                         variant="map"
                         icon="arrow-left"

@@ -106,7 +106,7 @@ export const recording = defineTranslations({
     duration: ['Duration', '時間', '用时'],
     speed: ['Speed', '速度', '速度'],
     steps: ['Steps', '步數', '步数'],
-    partialSteps: ['Steps (partial)', '步數（不完整）', '步数（不完整）'],
+    partialSteps: ['Steps (partial)', '部分步數', '部分步数'],
     altitude: ['Altitude', '海拔', '海拔'],
     remaining: ['Remaining', '尚餘', '剩余'],
     'gps.good': ['GPS ±{{accuracy}} m', 'GPS ±{{accuracy}} 米', 'GPS ±{{accuracy}} 米'],
