@@ -43,7 +43,7 @@ export interface MapViewProps {
     strokes: readonly MapStroke[];
     markers: readonly MapMarker[];
     circle: MapCircle | null;
-    /** The user drags the map; `moveCamera` does not call this. */
+    /** The user drags or zooms the map; `moveCamera` does not call this. */
     onDrag(): void;
     /** The camera has come to rest. */
     onCameraChange(camera: Camera): void;

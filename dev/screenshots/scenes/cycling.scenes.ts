@@ -42,6 +42,19 @@ export const scenes: Scene[] = [
         },
     },
     {
+        name: 'parking-selected',
+        prepare: allowLocation,
+        async run(driver) {
+            await openParking(driver);
+            await driver.tap('map:showMap');
+            await driver.waitForAnimations();
+            await driver.page
+                .getByRole('button', { name: /^\d+ (spaces|個泊位|个车位)$/ })
+                .first()
+                .dispatchEvent('click');
+        },
+    },
+    {
         name: 'parking-location-denied',
         prepare: (driver) => driver.setPermissions('blocked'),
         run: openParking,

@@ -45,6 +45,28 @@ export const scenes: Scene[] = [
             await driver.tap(trail?.name ?? '');
         },
     },
+    {
+        name: 'search-map-dragged',
+        async run(driver) {
+            await openSearchMap(driver);
+            await driver.tap('map:zoomIn');
+            const map = await driver.page.getByTestId('route-map').boundingBox();
+            const startY = (map?.y ?? 0) + 20;
+            await driver.page.mouse.move(20, startY);
+            await driver.page.mouse.down();
+            await driver.page.mouse.move(120, startY + 60, { steps: 10 });
+            await driver.page.mouse.up();
+        },
+    },
+    {
+        name: 'featured',
+        prepare: (driver) => driver.setPermissions('granted'),
+        async run(driver) {
+            await driver.moveTo({ lat: 22.38, lng: 114.27 });
+            await driver.openTab('Outdoor');
+            await (await driver.findControl('trails:seeAllTrails')).scrollIntoViewIfNeeded();
+        },
+    },
     { name: 'detail', run: (driver) => openDetail(driver, 8) },
     {
         name: 'detail-after-dark',
@@ -65,8 +87,6 @@ export const scenes: Scene[] = [
         async run(driver) {
             await openDetail(driver, 8);
             await driver.tap('map:expand');
-            await driver.waitForAnimations();
-            await driver.tap('trails:amenity.toilet');
         },
     },
     ...(['region', 'difficulty', 'distance'] as const).map((filterName): Scene => ({

@@ -10,7 +10,7 @@ export function CapacityNote(): ReactElement {
     return (
         <View style={layout.tightRow}>
             <Icon name="information-outline" size={16} color="secondaryText" />
-            <AppText variant="secondary" style={layout.fill}>
+            <AppText variant="caption" style={layout.fill}>
                 {t('capacityNote')}
             </AppText>
         </View>

@@ -14,7 +14,7 @@ export function CycleRouteMapScreen({
 }: ScreenProps<'CycleRouteMap'>): ReactElement {
     const { t } = useTranslation('cycling');
     const routes = useCollection('cycle-routes');
-    const sites = useCollection('parking').items;
+    const { items: sites, data: parkingData } = useCollection('parking');
     const clusteredPins = useParkingPins(sites);
     const [selectedSite, selectionProps] = useSelection(sites);
     const route = routes.items.find(({ id }) => id === params.routeId);
@@ -25,7 +25,9 @@ export function CycleRouteMapScreen({
         <FullScreenMap
             route={route.path}
             clusteredPins={clusteredPins}
-            attribution={routes.data?.attribution}
+            attribution={[routes.data?.attribution, parkingData?.attribution]
+                .filter(Boolean)
+                .join(' · ')}
             card={selectedSite && <ParkingCard site={selectedSite} />}
             {...selectionProps}
         />

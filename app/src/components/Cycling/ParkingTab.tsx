@@ -1,3 +1,4 @@
+import type { Coordinate } from '@waypost/common';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +7,14 @@ import { orderParkingSites } from '../../domain/trails/parking';
 import { useCollection } from '../../providers/useCollection';
 import { LocationPrompt } from '../Location/LocationPrompt';
 import { RouteMap } from '../Map/RouteMap';
+import { useMapPosition } from '../Map/useMapPosition';
 import { useSelection } from '../Map/useSelection';
+import { OriginRow } from '../NearbyHelp/OriginRow';
 import { useSearchOrigin } from '../NearbyHelp/useSearchOrigin';
 import { ResultsMap } from '../Trails/ResultsMap';
-import { CardList, Chip, ChipRow, EmptyState, ResourceView } from '../ui';
+import { ResultsView } from '../Trails/ResultsView';
+import { Chip, ChipRow, EmptyState } from '../ui';
 import { DistrictSheet } from '../Weather/DistrictSheet';
-import { useDistrictName } from '../Weather/useDistrictName';
 import { CapacityNote } from './CapacityNote';
 import type { CyclingTabProps } from './cyclingTab';
 import { ParkingCard } from './ParkingCard';
@@ -21,13 +24,18 @@ import { useParkingPins } from './useParkingPins';
 /** The map opens on this many of the nearest sites. */
 const FITTED_SITE_COUNT = 6;
 
+/** To about 100 m, so that each fix does not refit the map and redraw its terrain. */
+function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
+    return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
 export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElement {
     const { t } = useTranslation(['cycling', 'common']);
     const styles = useStyles();
-    const getDistrictName = useDistrictName();
     const parking = useCollection('parking');
     const routes = useCollection('cycle-routes').items;
-    const { coordinate, districtId, fix, chooseDistrict } = useSearchOrigin();
+    const origin = useSearchOrigin();
+    const { coordinate, districtId, fix, chooseDistrict } = origin;
     const [isDistrictSheetOpen, setIsDistrictSheetOpen] = useState(false);
     const sites = useMemo(
         () => orderParkingSites(parking.items, coordinate),
@@ -37,79 +45,67 @@ export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactEle
     const clusteredPins = useParkingPins(parking.items);
     const [selectedSite, selectionProps] = useSelection(sites);
 
+    const position = useMapPosition();
     const mapProps = {
         otherRoutes: paths,
         clusteredPins,
-        position: fix,
-        fitTo: coordinate ? [coordinate, ...sites.slice(0, FITTED_SITE_COUNT)] : sites,
+        fitTo: coordinate
+            ? [roundCoordinate(coordinate), ...sites.slice(0, FITTED_SITE_COUNT)]
+            : sites,
         fitKey: districtId ?? 'position',
     };
 
-    function describeOrigin(): string {
-        if (districtId) {
-            return t('nearDistrict', { district: getDistrictName(districtId) });
-        }
-        return t(coordinate ? 'nearYou' : 'allDistricts');
-    }
-
-    function renderSites(attribution: string | undefined): ReactElement {
-        if (sites.length === 0) {
-            return (
-                <EmptyState
-                    icon="parking"
-                    title={t('noParkingTitle')}
-                    message={t('noParkingMessage')}
-                    action={{ label: t('common:retry'), onPress: () => void parking.refresh() }}
-                />
-            );
-        }
-        if (isMapShown) {
-            return (
-                <>
-                    <CapacityNote />
-                    <ResultsMap
-                        {...mapProps}
-                        {...selectionProps}
-                        attribution={attribution}
-                        card={selectedSite && <ParkingCard site={selectedSite} position={fix} />}
-                    />
-                </>
-            );
-        }
-        return (
-            <CardList
-                data={sites}
-                keyExtractor={({ id }) => id}
-                renderItem={({ item }) => (
-                    <ParkingCard site={item} districtId={districtId} position={fix} />
-                )}
-                onRefresh={parking.refresh}
-                header={
-                    <>
-                        <View style={styles.mapPreview}>
-                            <RouteMap {...mapProps} onExpand={onShowMap} />
-                        </View>
-                        {!districtId && <LocationPrompt message={t('locationReason')} />}
-                        <CapacityNote />
-                    </>
-                }
+    const map = (
+        <>
+            <CapacityNote />
+            <ResultsMap
+                {...mapProps}
+                {...selectionProps}
+                attribution={parking.data?.attribution}
+                card={selectedSite && <ParkingCard site={selectedSite} position={fix} />}
             />
-        );
-    }
-
+        </>
+    );
+    const header = (
+        <>
+            <View style={styles.mapPreview}>
+                <RouteMap {...mapProps} position={position} onExpand={onShowMap} />
+            </View>
+            {!districtId && <LocationPrompt message={t('locationReason')} />}
+            <CapacityNote />
+        </>
+    );
     return (
         <>
-            <ChipRow>
-                <Chip
-                    icon={districtId || !coordinate ? 'map-marker' : 'crosshairs-gps'}
-                    label={describeOrigin()}
-                    trailingIcon="chevron-down"
-                    onPress={() => setIsDistrictSheetOpen(true)}
-                />
-            </ChipRow>
-            <ResourceView resource={parking}>
-                {({ attribution }) => renderSites(attribution)}
-            </ResourceView>
+            {coordinate ? (
+                <OriginRow origin={origin} />
+            ) : (
+                <ChipRow>
+                    <Chip
+                        icon="map-marker"
+                        label={t('allDistricts')}
+                        trailingIcon="chevron-down"
+                        onPress={() => setIsDistrictSheetOpen(true)}
+                    />
+                </ChipRow>
+            )}
+            <ResultsView
+                collection={parking}
+                items={sites}
+                renderItem={(site) => (
+                    <ParkingCard site={site} districtId={districtId} position={fix} />
+                )}
+                header={header}
+                emptyState={
+                    <EmptyState
+                        icon="parking"
+                        title={t('noParkingTitle')}
+                        message={t('noParkingMessage')}
+                        action={{ label: t('common:retry'), onPress: () => void parking.refresh() }}
+                    />
+                }
+                map={isMapShown && map}
+            />
             <DistrictSheet
                 isOpen={isDistrictSheetOpen}
                 onClose={() => setIsDistrictSheetOpen(false)}

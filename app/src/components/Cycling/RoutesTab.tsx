@@ -9,7 +9,8 @@ import { useCollection } from '../../providers/useCollection';
 import { RouteMap } from '../Map/RouteMap';
 import { useSelection } from '../Map/useSelection';
 import { ResultsMap } from '../Trails/ResultsMap';
-import { CardList, Chip, ChipRow, EmptyState, ResourceView } from '../ui';
+import { ResultsView } from '../Trails/ResultsView';
+import { Chip, ChipRow, EmptyState } from '../ui';
 import { CycleRouteCard } from './CycleRouteCard';
 import type { CyclingTabProps } from './cyclingTab';
 import { useStyles } from './style';
@@ -36,48 +37,23 @@ export function RoutesTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElem
     );
     const [selectedRoute, selectionProps] = useSelection(routes);
 
-    function renderRoutes(attribution: string | undefined): ReactElement {
-        if (routes.length === 0) {
-            return (
-                <EmptyState
-                    icon="bike"
-                    title={t('noRoutesTitle')}
-                    message={t('noRoutesMessage')}
-                    action={{ label: t('common:retry'), onPress: () => void collection.refresh() }}
-                />
-            );
-        }
-        if (isMapShown) {
-            return (
-                <ResultsMap
-                    route={selectedRoute?.path}
-                    otherRoutes={paths}
-                    pins={pins}
-                    attribution={attribution}
-                    card={
-                        selectedRoute && (
-                            <CycleRouteCard route={selectedRoute} hasThumbnail={false} />
-                        )
-                    }
-                    {...selectionProps}
-                />
-            );
-        }
-        return (
-            <CardList
-                data={routes}
-                keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <CycleRouteCard route={item} />}
-                onRefresh={collection.refresh}
-                header={
-                    <View style={styles.mapPreview}>
-                        <RouteMap otherRoutes={paths} onExpand={onShowMap} />
-                    </View>
-                }
-            />
-        );
-    }
-
+    const map = (
+        <ResultsMap
+            route={selectedRoute?.path}
+            otherRoutes={paths}
+            clusteredPins={{
+                pins,
+                describeCluster: (members) => ({
+                    kind: members.every((pin) => pin.kind === 'mtb') ? 'mtb' : 'cycle',
+                    title: t('routeCount', { count: members.length }),
+                    label: String(members.length),
+                }),
+            }}
+            attribution={collection.data?.attribution}
+            card={selectedRoute && <CycleRouteCard route={selectedRoute} hasThumbnail={false} />}
+            {...selectionProps}
+        />
+    );
     return (
         <>
             <ChipRow>
@@ -90,9 +66,28 @@ export function RoutesTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElem
                     />
                 ))}
             </ChipRow>
-            <ResourceView resource={collection}>
-                {({ attribution }) => renderRoutes(attribution)}
-            </ResourceView>
+            <ResultsView
+                collection={collection}
+                items={routes}
+                renderItem={(route) => <CycleRouteCard route={route} />}
+                header={
+                    <View style={styles.mapPreview}>
+                        <RouteMap otherRoutes={paths} onExpand={onShowMap} />
+                    </View>
+                }
+                emptyState={
+                    <EmptyState
+                        icon="bike"
+                        title={t('noRoutesTitle')}
+                        message={t('noRoutesMessage')}
+                        action={{
+                            label: t('common:retry'),
+                            onPress: () => void collection.refresh(),
+                        }}
+                    />
+                }
+                map={isMapShown && map}
+            />
         </>
     );
 }

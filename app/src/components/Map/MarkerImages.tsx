@@ -24,6 +24,7 @@ export const PIN_APPEARANCES: Record<MapPinKind, { icon: IconName; color: string
     toilet: { icon: 'human-male-female', color: PIN_COLORS.purple },
     water: { icon: 'water', color: PIN_COLORS.blue },
     campsite: { icon: 'tent', color: PIN_COLORS.brown },
+    amenities: { icon: 'map-marker-multiple', color: PIN_COLORS.purple },
     police: { icon: 'police-badge', color: PIN_COLORS.blue },
     ae: { icon: 'hospital-building', color: PIN_COLORS.red },
     gopc: { icon: 'stethoscope', color: PIN_COLORS.green },

@@ -20,7 +20,7 @@ import {
     type MapContent,
 } from './mapContent';
 import { DataCredit, MapboxCredit } from './MapCredits';
-import { useStyles } from './style';
+import { CREDIT_HEIGHT, useStyles } from './style';
 import { useMapCamera } from './useMapCamera';
 import { useMeasuredSize } from './useMeasuredSize';
 import { usePinMarkers, type PinOptions } from './usePinMarkers';
@@ -70,8 +70,11 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
     const { colors, isDark } = useTheme();
     const { TileMap } = useViewGateways().map;
 
+    const [creditsSize, handleCreditsLayout] = useMeasuredSize();
+    const creditsTop = bottom + SPACING.xs + (creditsSize?.height ?? CREDIT_HEIGHT);
     const isPreview = onExpand !== undefined;
-    const hasZoomButtons = !isPreview && size.height - top - bottom >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+    const hasZoomButtons =
+        !isPreview && size.height - top - creditsTop >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
     const buttonCount = 1 + (hasZoomButtons ? 2 : 0) + (props.controls ? 1 : 0);
     const [mapCamera, mapRef] = useMapCamera({
         extent: useFitExtent(props),
@@ -81,10 +84,13 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
             left: FIT_MARGIN_PT,
             top: top + FIT_MARGIN_PT,
             right: FIT_MARGIN_PT,
-            bottom: bottom + FIT_MARGIN_PT + SPACING.sm,
+            bottom: creditsTop + FIT_MARGIN_PT - SPACING.sm,
         },
         buttonsSize: { width: BUTTON_PITCH, height: buttonCount * BUTTON_PITCH },
         position,
+        selection: [...(props.pins ?? []), ...(props.clusteredPins?.pins ?? [])].find(
+            ({ id }) => id === props.selectedPinId,
+        ),
         isFollowingInitially: props.isFollowingInitially ?? false,
     });
     const { camera } = mapCamera;
@@ -140,18 +146,15 @@ function MeasuredRouteMap({ size, ...props }: RouteMapProps & { size: Size }): R
                 />
             )}
             <View
-                style={[
-                    styles.credits,
-                    styles.creditsBesideButtons,
-                    { bottom: bottom + SPACING.xs },
-                ]}
+                onLayout={handleCreditsLayout}
+                style={[styles.credits, { bottom: bottom + SPACING.xs }]}
             >
                 <DataCredit
                     attributions={[tileOverlay ? null : terrainAttribution, props.attribution]}
                 />
                 {tileOverlay && <MapboxCredit />}
             </View>
-            <View style={[styles.buttonColumn, { bottom: bottom + SPACING.lg }]}>
+            <View style={[styles.buttonColumn, { bottom: creditsTop + SPACING.sm }]}>
                 {props.controls}
                 {onExpand ? (
                     <IconButton

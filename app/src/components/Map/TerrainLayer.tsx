@@ -10,6 +10,8 @@ export const PATH_TRANSFORM = `scale(${1 / PATH_UNITS_PER_POINT})`;
 
 /** Contour bands are translucent, so the ground darkens with each 50 m of height. */
 const CONTOUR_FILL_OPACITY = { light: 0.1, dark: 0.085 };
+/** Land and sea are close in the dark theme, so the shore gets a clearer line. */
+const SHORE_OPACITY = 0.6;
 /** Further out, contour lines would merge into a blur. */
 const MIN_CONTOUR_LINE_ZOOM = 11.5;
 
@@ -25,15 +27,19 @@ export const TerrainLayer = memo(function TerrainLayer({
 }: TerrainLayerProps): ReactElement {
     const { colors, isDark } = useTheme();
     const { width, height, zoom } = viewport;
+    const outline = {
+        stroke: colors.contour,
+        strokeOpacity: 0.25,
+        strokeWidth: PATH_UNITS_PER_POINT / 2,
+    };
     const paints = {
-        land: { fill: colors.land },
-        water: { fill: colors.sea },
+        land: { ...outline, strokeOpacity: SHORE_OPACITY, fill: colors.land },
+        water: { ...outline, strokeOpacity: SHORE_OPACITY, fill: colors.sea },
         contour: {
+            ...outline,
             fill: colors.contour,
             fillOpacity: CONTOUR_FILL_OPACITY[isDark ? 'dark' : 'light'],
             stroke: zoom >= MIN_CONTOUR_LINE_ZOOM ? colors.contour : 'none',
-            strokeOpacity: 0.25,
-            strokeWidth: PATH_UNITS_PER_POINT / 2,
         },
     };
     return (

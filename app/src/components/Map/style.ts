@@ -11,6 +11,8 @@ import {
 
 /** Wide enough for a pin with an icon and four characters. */
 export const MARKER_FRAME_WIDTH = 96;
+/** The height of a credit that fits on one line. */
+export const CREDIT_HEIGHT = 14;
 export const CHART_HEIGHT = 84;
 const PIN_SIZE = 30;
 const SELECTED_PIN_SIZE = 40;
@@ -68,6 +70,9 @@ export const useStyles = createStyles(({ colors }) => ({
         left: PAGE_MARGIN,
         right: PAGE_MARGIN,
         borderRadius: RADIUS.card,
+        borderWidth: 1,
+        borderColor: colors.divider,
+        backgroundColor: colors.card,
         boxShadow: '0 2px 10px #00000033',
     },
     credits: {
@@ -78,7 +83,6 @@ export const useStyles = createStyles(({ colors }) => ({
         gap: 2,
         pointerEvents: 'box-none',
     },
-    creditsBesideButtons: { right: PAGE_MARGIN + MIN_TOUCH_SIZE + SPACING.sm },
     credit: {
         flexDirection: 'row',
         flexWrap: 'wrap',

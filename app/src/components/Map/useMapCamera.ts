@@ -8,6 +8,7 @@ import {
     centerCamera,
     clampZoom,
     fitCameraAroundCorner,
+    projectToScreen,
     projectToWorld,
     zoomCamera,
     type Camera,
@@ -29,6 +30,8 @@ interface MapCameraOptions {
     /** The area that buttons cover at the bottom right. */
     buttonsSize: Size;
     position: Coordinate | null;
+    /** Moved into view when a card that opens for it would cover it. */
+    selection: Coordinate | undefined;
     isFollowingInitially: boolean;
 }
 
@@ -52,6 +55,7 @@ export function useMapCamera({
     padding,
     buttonsSize,
     position,
+    selection,
     isFollowingInitially,
 }: MapCameraOptions): [MapCamera, RefObject<MapViewHandle | null>] {
     const mapRef = useRef<MapViewHandle>(null);
@@ -84,6 +88,18 @@ export function useMapCamera({
             moveToTarget();
         }
     }, [targetKey]);
+
+    const revealSelection = useEffectEvent(() => {
+        if (!selection || mode.kind !== 'free') {
+            return;
+        }
+        if (projectToScreen(selection, { ...camera, ...size }).y > size.height - padding.bottom) {
+            mapRef.current?.moveCamera(
+                centerCamera(projectToWorld(selection), camera.zoom, padding),
+            );
+        }
+    });
+    useEffect(() => revealSelection(), [selection?.lat, selection?.lng, padding.bottom]);
 
     function releaseCamera(): void {
         setMode((previousMode) => (previousMode.kind === 'free' ? previousMode : { kind: 'free' }));

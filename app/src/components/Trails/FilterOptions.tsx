@@ -9,6 +9,7 @@ import {
     type DistanceRange,
 } from '../../domain/trails/trailSearch';
 import { useFormatter } from '../../providers/useFormatter';
+import { useTheme } from '../../theme';
 import { AppText, Chip, Icon, ListRow, RowGroup, useLayoutStyles } from '../ui';
 import { DifficultyBars, useDifficultyName } from './DifficultyMeter';
 import { useStyles } from './style';
@@ -22,6 +23,7 @@ export function DifficultyOptions({
     value,
     onChange,
 }: FilterOptionsProps<readonly number[]>): ReactElement {
+    const { isLargeText } = useTheme();
     const getDifficultyName = useDifficultyName();
 
     function toggleDifficulty(toggledLevel: number): void {
@@ -38,7 +40,7 @@ export function DifficultyOptions({
                     <ListRow
                         key={level}
                         title={getDifficultyName(level)}
-                        leading={<DifficultyBars difficulty={level} />}
+                        leading={!isLargeText && <DifficultyBars difficulty={level} />}
                         trailing={
                             <Icon
                                 name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}

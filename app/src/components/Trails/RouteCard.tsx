@@ -39,7 +39,7 @@ export function RouteCard({
                 <FittedTerrainMap route={route.path} isThumbnail style={styles.cardMap} />
             )}
             <View style={styles.cardText}>
-                <AppText variant="cardTitle" numberOfLines={hasThumbnail ? 3 : 2}>
+                <AppText variant="cardTitle" numberOfLines={hasThumbnail ? undefined : 3}>
                     {route.name}
                 </AppText>
                 {children}

@@ -50,7 +50,7 @@ export function RouteDetailLayout({
                 <View style={{ height: mapHeight }}>
                     <RouteMap
                         route={route.path}
-                        insets={{ top: insets.top + SPACING.xl, bottom: PANEL_OVERLAP }}
+                        insets={{ top: insets.top + SPACING.xxl, bottom: PANEL_OVERLAP }}
                         onExpand={onExpandMap}
                     />
                 </View>

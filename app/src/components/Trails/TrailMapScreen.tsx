@@ -30,7 +30,14 @@ function TrailMap({ trail, attribution }: { trail: Trail; attribution?: string }
     return (
         <FullScreenMap
             route={trail.path}
-            pins={pins}
+            clusteredPins={{
+                pins,
+                describeCluster: ({ length: count }) => ({
+                    kind: 'amenities',
+                    title: t('facilityCount', { count }),
+                    label: String(count),
+                }),
+            }}
             {...selectionProps}
             attribution={attribution}
             card={

@@ -42,7 +42,7 @@ export function TrailResultsMap({ trails, attribution }: TrailResultsMapProps): 
         <ResultsMap
             route={selectedTrail?.path}
             otherRoutes={paths}
-            fitTo={coordinates}
+            fitTo={selectedTrail ? undefined : coordinates}
             clusteredPins={{
                 pins,
                 describeCluster: ({ length: count }) => ({

@@ -12,15 +12,8 @@ import {
 } from '../../domain/trails/trailSearch';
 import { useCollection } from '../../providers/useCollection';
 import { MapToggle } from '../Map/MapToggle';
-import {
-    AppText,
-    CardList,
-    EmptyState,
-    ResourceView,
-    Screen,
-    TextButton,
-    useLayoutStyles,
-} from '../ui';
+import { AppText, EmptyState, Screen, TextButton, useLayoutStyles } from '../ui';
+import { ResultsView } from './ResultsView';
 import { useStyles } from './style';
 import { TrailCard } from './TrailCard';
 import { TrailFilterBar } from './TrailFilterBar';
@@ -47,7 +40,7 @@ export function TrailSearchScreen(): ReactElement {
         onPress: () => changeFilter(EMPTY_TRAIL_FILTER),
     };
 
-    const summary = results.length > 0 && (
+    const summary = (
         <View style={styles.resultSummary}>
             <AppText variant="secondary" aria-live="polite" style={layout.fill}>
                 {t('trailCount', { count: results.length })}
@@ -86,23 +79,19 @@ export function TrailSearchScreen(): ReactElement {
                 resultCount={results.length}
                 onChange={changeFilter}
             />
-            <ResourceView resource={trails}>
-                {({ attribution }) =>
-                    isMapShown && results.length > 0 ? (
-                        <TrailResultsMap trails={results} attribution={attribution} />
-                    ) : (
-                        <CardList
-                            ref={listRef}
-                            data={results}
-                            keyExtractor={({ id }) => id}
-                            renderItem={({ item }) => <TrailCard trail={item} />}
-                            header={summary}
-                            ListEmptyComponent={emptyState}
-                            onRefresh={trails.refresh}
-                        />
+            <ResultsView
+                collection={trails}
+                items={results}
+                renderItem={(trail) => <TrailCard trail={trail} />}
+                header={summary}
+                emptyState={emptyState}
+                map={
+                    isMapShown && (
+                        <TrailResultsMap trails={results} attribution={trails.data?.attribution} />
                     )
                 }
-            </ResourceView>
+                listRef={listRef}
+            />
         </Screen>
     );
 }

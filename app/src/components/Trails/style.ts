@@ -24,7 +24,12 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
     meterRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
     meter: { flexDirection: 'row', gap: 2 },
     meterBar: { width: 12, height: 7, borderRadius: 3 },
-    limitOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    limitOptions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: SPACING.sm,
+        rowGap: isLargeText ? SPACING.sm : 0,
+    },
     resultSummary: { flexDirection: 'row', alignItems: 'center', minHeight: 20 },
     clearAction: { marginVertical: -14 },
     fullWidthMap: {

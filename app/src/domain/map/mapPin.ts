@@ -7,7 +7,13 @@ import type {
 } from '@waypost/common';
 
 export type MapPinKind =
-    AmenityType | Attraction['list'] | CycleRouteKind | Facility['type'] | 'trail' | 'parking';
+    | AmenityType
+    | Attraction['list']
+    | CycleRouteKind
+    | Facility['type']
+    | 'amenities'
+    | 'trail'
+    | 'parking';
 
 export interface MapPin extends Coordinate {
     id: string;

@@ -95,6 +95,7 @@ function TileMap({
                 toolbarEnabled={false}
                 moveOnMarkerPress={false}
                 onPanDrag={onDrag}
+                onDoublePress={onDrag}
                 onRegionChangeComplete={(region) => onCameraChange(convertToCamera(region, size))}
             >
                 <UrlTile

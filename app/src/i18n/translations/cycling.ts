@@ -6,6 +6,8 @@ export const cycling = defineTranslations({
     parking: ['Parking', '泊車位', '停车位'],
     'kind.cycle': ['Cycle path', '單車徑', '自行车道'],
     'kind.mtb': ['MTB', '越野單車徑', '山地车道'],
+    routeCount_one: ['{{count}} route', '{{count}} 條路線', '{{count}} 条路线'],
+    routeCount_other: ['{{count}} routes', '{{count}} 條路線', '{{count}} 条路线'],
     noRoutesTitle: ['No routes of this type', '沒有這類路線', '没有这类路线'],
     noRoutesMessage: [
         'Routes appear here once they are published.',
@@ -31,15 +33,13 @@ export const cycling = defineTranslations({
         '数字为车位总数，并非空余数量。',
     ],
     allDistricts: ['All districts', '所有地區', '所有地区'],
-    nearYou: ['Near you', '你附近', '你附近'],
-    nearDistrict: ['Near {{district}}', '{{district}}附近', '{{district}}附近'],
     offsetFromYou: [
         '{{distance}} {{direction}} of you',
         '在你{{direction}}面 {{distance}}',
         '在你{{direction}}面 {{distance}}',
     ],
     offsetFromDistrict: [
-        '{{distance}} {{direction}} of {{district}} centre',
+        '{{distance}} {{direction}} of {{district}} district centre',
         '{{district}}中心{{direction}}面 {{distance}}',
         '{{district}}中心{{direction}}面 {{distance}}',
     ],

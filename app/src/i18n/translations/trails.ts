@@ -78,6 +78,8 @@ export const trails = defineTranslations({
     ],
     directionsToStart: ['Directions to the start', '前往起點', '前往起点'],
     facilities: ['Along the way', '沿途設施', '沿途设施'],
+    facilityCount_one: ['{{count}} facility', '{{count}} 項設施', '{{count}} 项设施'],
+    facilityCount_other: ['{{count}} facilities', '{{count}} 項設施', '{{count}} 项设施'],
     'amenity.toilet': ['Toilet', '洗手間', '洗手间'],
     'amenity.water': ['Drinking water', '飲用水', '饮用水'],
     'amenity.campsite': ['Campsite', '營地', '营地'],
