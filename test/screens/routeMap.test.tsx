@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RouteMap } from '../../app/src/components/Map/RouteMap';
 import { DialogProvider } from '../../app/src/components/ui';
 import * as terrain from '../../app/src/domain/map/terrain';
+import * as viewport from '../../app/src/domain/map/viewport';
 import { ServicesProvider } from '../../app/src/providers/ServicesProvider';
 import { flushPromises } from '../../dev/gateways/clock.fake';
 import { createFakeViewGateways } from '../../dev/gateways/createFakeViewGateways';
@@ -145,6 +146,22 @@ describe('a map that the user has moved', () => {
 
         expect(screen.queryByLabelText('Start')).toBeNull();
     });
+});
+
+it('moves a selected pin out from under a card', async () => {
+    const pins = [{ id: 'site', kind: 'parking', title: 'Site', lat: 22.35, lng: 114.1 }];
+    const updateProps = await renderMap({ pins, onPinPress: jest.fn() });
+    await pressControl('Site');
+    const centerCamera = jest.spyOn(viewport, 'centerCamera');
+
+    updateProps({ selectedPinId: 'site', insets: { bottom: 400 } });
+
+    const pinY = viewport.projectToScreen(pins[0], {
+        ...centerCamera.mock.results[0].value,
+        width: 390,
+        height: 600,
+    }).y;
+    expect(pinY).toBeLessThan(600 - 400);
 });
 
 it('zooms into a cluster until its pins separate', async () => {

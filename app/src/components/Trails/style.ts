@@ -49,7 +49,7 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         overflow: 'hidden',
         backgroundColor: colors.card,
     },
-    featuredText: { gap: 3, padding: SPACING.md },
+    featuredText: { flexGrow: 1, justifyContent: 'space-between', gap: 3, padding: SPACING.md },
     page: { flex: 1, backgroundColor: colors.page },
     panel: {
         gap: SPACING.md,

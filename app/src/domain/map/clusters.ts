@@ -13,7 +13,7 @@ export interface Cluster<Item> extends Coordinate {
 
 /** Supercluster measures its radius on tiles of this width. */
 const TILE_EXTENT = 256;
-const CLUSTER_RADIUS_PT = 52;
+const CLUSTER_RADIUS_PT = 64;
 
 export class ClusterIndex<Item extends Coordinate & { id: string }> {
     private readonly index = new Supercluster<{ item: Item }>({

@@ -52,3 +52,9 @@ it('puts the name on the side away from the route', () => {
 
     expect(label.side).toBe('left');
 });
+
+it('omits a name that a route would run through on both sides', () => {
+    const routePoints = Array.from({ length: 30 }, (_, index) => ({ x: 110 + 6 * index, y: 200 }));
+
+    expect(placePeakLabels([{ name: 'High', point: CENTER }], VIEWPORT, routePoints)).toEqual([]);
+});

@@ -22,6 +22,8 @@ const LABEL_SPACING_PT = 14;
 const EDGE_MARGIN_PT = 4;
 /** One label for each square of this side keeps the map legible. */
 const SQUARE_SIDE_PER_LABEL_PT = 160;
+/** A route over the summit touches the symbol. More obstacles mean that it runs through the name. */
+const MAX_OBSTACLE_COUNT = 4;
 const FIRST_IDEOGRAPH = '\u2E80';
 
 /** SVG text cannot be measured before it is drawn. An ideograph is 1 em wide, a letter about 0.55. */
@@ -81,7 +83,7 @@ export function placePeakLabels(
             break;
         }
         const [label] = listPlacements(name, convertWorldToScreen(point, viewport))
-            .filter(hasRoom)
+            .filter((label) => hasRoom(label) && countObstacles(label) <= MAX_OBSTACLE_COUNT)
             .sort((first, second) => countObstacles(first) - countObstacles(second));
         if (label) {
             labels.push(label);
