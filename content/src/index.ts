@@ -1,6 +1,7 @@
 import type { CollectionName, StoredItemOf } from '@waypost/common';
 
 import { ATTRACTIONS } from './attractions';
+import { FEATURED_DISTRICTS } from './attractions/featuredDistricts';
 import { CONTROL_POINTS } from './controlPoints';
 import { CUSTOMS_ARTICLES } from './customs';
 import { EMERGENCY_NUMBERS } from './emergencyNumbers';
@@ -18,6 +19,7 @@ export const BUNDLED_CONTENT: { [Name in CollectionName]?: () => StoredItemOf<Na
     'control-points': () => CONTROL_POINTS,
     customs: () => CUSTOMS_ARTICLES,
     'emergency-numbers': () => EMERGENCY_NUMBERS,
+    'featured-districts': () => FEATURED_DISTRICTS,
     'first-aid': () => FIRST_AID_TOPICS,
     helplines: () => HELPLINES,
     phrases: () => PHRASES,

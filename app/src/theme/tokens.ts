@@ -19,6 +19,7 @@ export const TEXT_VARIANTS = {
     cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '700', maxScale: 2 },
     body: { fontSize: 16, lineHeight: 23, fontWeight: '400', maxScale: 2 },
     bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '700', maxScale: 2 },
+    topTab: { fontSize: 16, lineHeight: 22, fontWeight: '700', maxScale: 1.4 },
     input: { fontSize: 16, lineHeight: 23, fontWeight: '400', maxScale: 1.5 },
     secondary: { fontSize: 14, lineHeight: 19, fontWeight: '400', maxScale: 2 },
     label: { fontSize: 14, lineHeight: 19, fontWeight: '700', maxScale: 2 },

@@ -4,7 +4,7 @@ import { dateTimeSchema } from '../fields';
 import { storedCustomsArticleSchema } from './customs.schema';
 import { createServedSchema, type ServedItem } from './defineItem';
 import { storedEmergencyNumbersSchema } from './emergencyNumbers.schema';
-import { storedAttractionSchema } from './guide.schema';
+import { storedAttractionSchema, storedFeaturedDistrictSchema } from './guide.schema';
 import {
     storedFacilitySchema,
     storedFirstAidTopicSchema,
@@ -42,6 +42,7 @@ export const COLLECTIONS = {
     consulates: { schema: storedConsulateSchema, searchFields: ['country', 'city'] },
     customs: { schema: storedCustomsArticleSchema, searchFields: ['category', 'name', 'keywords'] },
     phrases: { schema: storedPhraseSchema, searchFields: [] },
+    'featured-districts': { schema: storedFeaturedDistrictSchema, searchFields: [] },
     attractions: { schema: storedAttractionSchema, searchFields: [] },
 } satisfies Record<string, { schema: z.ZodObject; searchFields: string[] }>;
 

@@ -24,7 +24,6 @@ export function BorderWaitsScreen(): ReactElement {
     );
     return (
         <Screen title={t('border.title')} onRefresh={controlPoints.refresh}>
-            <AppText variant="secondary">{t('border.scope')}</AppText>
             <ResourceView resource={controlPoints}>
                 {({ items }) =>
                     items.map((controlPoint) => (
@@ -36,6 +35,7 @@ export function BorderWaitsScreen(): ReactElement {
                     ))
                 }
             </ResourceView>
+            <AppText variant="secondary">{t('border.scope')}</AppText>
         </Screen>
     );
 }

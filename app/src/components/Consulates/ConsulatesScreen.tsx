@@ -39,12 +39,12 @@ export function ConsulatesScreen(): ReactElement {
                 onRefresh={consulates.refresh}
                 header={
                     <>
-                        <Hotlines />
                         {isSearching && (
                             <DestinationMatches
                                 matches={[...matches, ...searchEmergencyNumbers(query)]}
                             />
                         )}
+                        <Hotlines />
                         <ResourceView resource={consulates}>
                             {() =>
                                 matches.length === 0 && (

@@ -17,7 +17,7 @@ export function TranslationText({ phrase, variant, align }: TranslationTextProps
             variant={variant}
             align={align ?? (isRtl ? 'right' : undefined)}
             accessibilityLanguage={PHRASE_LANGUAGES[phrase.languageCode].voiceTags[0]}
-            style={isRtl && styles.rightToLeft}
+            style={[styles.translation, isRtl && styles.rightToLeft]}
         >
             {phrase.translation}
         </AppText>

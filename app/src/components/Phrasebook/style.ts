@@ -19,6 +19,8 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         paddingRight: SPACING.md,
         paddingVertical: SPACING.sm,
     },
+    // DM Sans lacks Vietnamese letters, and the system font covers every phrasebook script.
+    translation: { fontFamily: 'System' },
     rightToLeft: { writingDirection: 'rtl' },
     languageChip: { marginRight: SPACING.sm, maxWidth: '55%' },
     card: {

@@ -31,7 +31,7 @@ export function AppText({
             maxFontSizeMultiplier={getMaxFontSizeMultiplier(theme, variant)}
             style={[
                 getTextStyle(theme, variant),
-                { color: theme.colors[color ?? defaultColor], textAlign: align },
+                { color: theme.colors[color ?? defaultColor], textAlign: align ?? 'left' },
                 style,
             ]}
             {...textProps}

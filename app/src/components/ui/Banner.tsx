@@ -35,7 +35,7 @@ export function Banner({
                 { backgroundColor: colors[tone === 'neutral' ? 'card' : background] },
             ]}
         >
-            <Icon name={icon} size={22} color={foreground} />
+            {!isLargeText && <Icon name={icon} size={22} color={foreground} />}
             <View style={layout.fill}>
                 <AppText variant="label">{title}</AppText>
                 {message ? <AppText variant="secondary">{message}</AppText> : null}

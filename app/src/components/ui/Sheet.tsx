@@ -82,6 +82,13 @@ export function Sheet({
         };
     }, [isOpen]);
 
+    /** The library ignores a dismissal that comes before the sheet's first layout. */
+    function handleChange(snapIndex: number): void {
+        if (snapIndex >= 0 && !isPresentedRef.current) {
+            modalRef.current?.dismiss();
+        }
+    }
+
     function handleDismiss(): void {
         if (isPresentedRef.current) {
             isPresentedRef.current = false;
@@ -99,6 +106,7 @@ export function Sheet({
             backdropComponent={Backdrop}
             backgroundStyle={styles.sheetBackground}
             handleIndicatorStyle={styles.sheetHandle}
+            onChange={handleChange}
             onDismiss={handleDismiss}
         >
             <BottomSheetScrollView

@@ -28,10 +28,7 @@ export function TopTabs<Value>({ options, value, onChange }: OptionListProps<Val
                         onPress={() => onChange(option.value)}
                         style={[styles.topTab, isSelected && styles.selectedTopTab]}
                     >
-                        <AppText
-                            variant="bodyStrong"
-                            color={isSelected ? 'primary' : 'secondaryText'}
-                        >
+                        <AppText variant="topTab" color={isSelected ? 'primary' : 'secondaryText'}>
                             {option.label}
                         </AppText>
                     </Touchable>
