@@ -7,6 +7,7 @@ import {
     mdiBagSuitcaseOutline,
     mdiHiking,
     mdiHospitalBuilding,
+    mdiMapMarkerStarOutline,
     mdiMedicalBag,
     mdiParking,
     mdiPhoneOutline,
@@ -53,5 +54,11 @@ export const COLLECTION_INFO: Record<CollectionName, CollectionInfo> = {
     consulates: defineInfo('Travel', 'Consulates', 'consulate', mdiAccountTieOutline),
     customs: defineInfo('Travel', 'Customs', 'article', mdiBagSuitcaseOutline),
     phrases: defineInfo('Travel', 'Phrasebook', 'phrase', mdiTranslate),
+    'featured-districts': defineInfo(
+        'Travel',
+        'Featured district',
+        'district',
+        mdiMapMarkerStarOutline,
+    ),
     attractions: defineInfo('Travel', 'District guide', 'attraction', mdiCompassOutline),
 };
