@@ -29,7 +29,7 @@ export const DAILY_SOURCE_TEXTS = {
     stopHere: defineText('Please stop here.', '請在這裏停車。', '请在这里停车。'),
     haveReservation: defineText('I have a reservation.', '我已經預訂了。', '我已经预订了。'),
     howMuch: defineText('How much is this?', '這個多少錢？', '这个多少钱？'),
-    payByCard: defineText('Can I pay by card?', '可以用信用卡付款嗎？', '可以刷卡吗？'),
+    payByCard: defineText('Can I pay by card?', '可以用卡付款嗎？', '可以刷卡吗？'),
     menu: defineText('The menu, please.', '請給我餐牌。', '请给我菜单。'),
     bill: defineText('The bill, please.', '請結帳。', '请结账。'),
     noMeat: defineText('I don’t eat meat.', '我不吃肉。', '我不吃肉。'),
@@ -72,7 +72,11 @@ export const EMERGENCY_SOURCE_TEXTS = {
     diabetes: defineText('I have diabetes.', '我有糖尿病。', '我有糖尿病。'),
     pregnant: defineText('I am pregnant.', '我懷孕了。', '我怀孕了。'),
     peanutAllergy: defineText('I am allergic to peanuts.', '我對花生過敏。', '我对花生过敏。'),
-    seafoodAllergy: defineText('I am allergic to seafood.', '我對海鮮過敏。', '我对海鲜过敏。'),
+    seafoodAllergy: defineText(
+        'I am allergic to seafood: fish and shellfish.',
+        '我對魚類及蝦蟹貝類等海鮮過敏。',
+        '我对鱼类及虾蟹贝类等海鲜过敏。',
+    ),
     penicillinAllergy: defineText(
         'I am allergic to penicillin.',
         '我對盤尼西林（青黴素）過敏。',

@@ -50,8 +50,8 @@ export const ARABIC: PhraseTranslations = {
     pregnant: ['أنا حامل.', 'Anā hāmil.'],
     peanutAllergy: ['لدي حساسية من الفول السوداني.', 'Ladayya hasāsiyya min al-fūl as-sūdānī.'],
     seafoodAllergy: [
-        'لدي حساسية من المأكولات البحرية.',
-        'Ladayya hasāsiyya min al-ma’kūlāt al-bahriyya.',
+        'لدي حساسية من السمك والمأكولات البحرية.',
+        'Ladayya hasāsiyya min as-samak wal-ma’kūlāt al-bahriyya.',
     ],
     penicillinAllergy: ['لدي حساسية من البنسلين.', 'Ladayya hasāsiyya min al-binsilīn.'],
     bagStolen: ['سُرقت حقيبتي.', 'Suriqat haqībatī.'],

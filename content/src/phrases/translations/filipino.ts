@@ -49,7 +49,7 @@ export const FILIPINO: PhraseTranslations = {
     diabetes: ['May diabetes po ako.'],
     pregnant: ['Buntis po ako.'],
     peanutAllergy: ['May allergy po ako sa mani.'],
-    seafoodAllergy: ['May allergy po ako sa pagkaing-dagat.'],
+    seafoodAllergy: ['May allergy po ako sa isda at lamang-dagat (hipon, alimango, tahong).'],
     penicillinAllergy: ['May allergy po ako sa penicillin.'],
     bagStolen: ['Ninakaw po ang bag ko.'],
     lostPassport: ['Nawala po ang pasaporte ko.'],

@@ -49,7 +49,10 @@ export const HINDI: PhraseTranslations = {
     diabetes: ['मुझे डायबिटीज़ है।', 'Mujhe daayabiteez hai.'],
     pregnant: ['मैं गर्भवती हूँ।', 'Main garbhvati hoon.'],
     peanutAllergy: ['मुझे मूँगफली से एलर्जी है।', 'Mujhe moongphali se elarji hai.'],
-    seafoodAllergy: ['मुझे समुद्री भोजन से एलर्जी है।', 'Mujhe samudri bhojan se elarji hai.'],
+    seafoodAllergy: [
+        'मुझे मछली, झींगे, केकड़े और सीप से एलर्जी है।',
+        'Mujhe machhli, jheenge, kekde aur seep se elarji hai.',
+    ],
     penicillinAllergy: ['मुझे पेनिसिलिन से एलर्जी है।', 'Mujhe penisilin se elarji hai.'],
     bagStolen: ['मेरा बैग चोरी हो गया है।', 'Mera baig chori ho gaya hai.'],
     lostPassport: ['मेरा पासपोर्ट खो गया है।', 'Mera paasport kho gaya hai.'],

@@ -49,7 +49,7 @@ export const INDONESIAN: PhraseTranslations = {
     diabetes: ['Saya menderita diabetes.'],
     pregnant: ['Saya sedang hamil.'],
     peanutAllergy: ['Saya alergi kacang tanah.'],
-    seafoodAllergy: ['Saya alergi makanan laut.'],
+    seafoodAllergy: ['Saya alergi ikan dan makanan laut (udang, kepiting, kerang).'],
     penicillinAllergy: ['Saya alergi penisilin.'],
     bagStolen: ['Tas saya dicuri.'],
     lostPassport: ['Paspor saya hilang.'],

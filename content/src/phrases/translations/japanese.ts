@@ -49,7 +49,10 @@ export const JAPANESE: PhraseTranslations = {
     diabetes: ['私は糖尿病です。', 'Watashi wa tōnyōbyō desu.'],
     pregnant: ['妊娠しています。', 'Ninshin shite imasu.'],
     peanutAllergy: ['ピーナッツのアレルギーがあります。', 'Pīnattsu no arerugī ga arimasu.'],
-    seafoodAllergy: ['魚介類のアレルギーがあります。', 'Gyokairui no arerugī ga arimasu.'],
+    seafoodAllergy: [
+        '魚、エビ、カニ、貝類のアレルギーがあります。',
+        'Sakana, ebi, kani, kairui no arerugī ga arimasu.',
+    ],
     penicillinAllergy: ['ペニシリンのアレルギーがあります。', 'Penishirin no arerugī ga arimasu.'],
     bagStolen: ['かばんを盗まれました。', 'Kaban o nusumaremashita.'],
     lostPassport: ['パスポートをなくしました。', 'Pasupōto o nakushimashita.'],

@@ -55,7 +55,7 @@ export const PORTUGUESE: PhraseTranslations = {
     lostPassport: ['Perdi o meu passaporte.'],
     wherePoliceStation: ['Onde fica a esquadra da polícia?'],
     contactEmbassy: ['Contacte a Embaixada da China, por favor.'],
-    lostChild: ['Não encontro o meu filho.'],
+    lostChild: ['Não encontro o meu filho (a minha filha).'],
     lostWay: ['Perdi-me.'],
     usePhone: ['Posso usar o seu telefone?'],
     earthquake: ['Terramoto!'],

@@ -49,7 +49,7 @@ export const PUTONGHUA: PhraseTranslations = {
     diabetes: ['我有糖尿病。', 'Wǒ yǒu tángniàobìng.'],
     pregnant: ['我怀孕了。', 'Wǒ huáiyùn le.'],
     peanutAllergy: ['我对花生过敏。', 'Wǒ duì huāshēng guòmǐn.'],
-    seafoodAllergy: ['我对海鲜过敏。', 'Wǒ duì hǎixiān guòmǐn.'],
+    seafoodAllergy: ['我对鱼、虾、蟹和贝类过敏。', 'Wǒ duì yú, xiā, xiè hé bèilèi guòmǐn.'],
     penicillinAllergy: ['我对青霉素过敏。', 'Wǒ duì qīngméisù guòmǐn.'],
     bagStolen: ['我的包被偷了。', 'Wǒ de bāo bèi tōu le.'],
     lostPassport: ['我的护照丢了。', 'Wǒ de hùzhào diū le.'],

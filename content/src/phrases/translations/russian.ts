@@ -55,7 +55,10 @@ export const RUSSIAN: PhraseTranslations = {
     diabetes: ['У меня диабет.', 'U menya diabet.'],
     pregnant: ['Я беременна.', 'Ya beremenna.'],
     peanutAllergy: ['У меня аллергия на арахис.', 'U menya allergiya na arakhis.'],
-    seafoodAllergy: ['У меня аллергия на морепродукты.', 'U menya allergiya na moreprodukty.'],
+    seafoodAllergy: [
+        'У меня аллергия на рыбу и морепродукты.',
+        'U menya allergiya na rybu i moreprodukty.',
+    ],
     penicillinAllergy: ['У меня аллергия на пенициллин.', 'U menya allergiya na penitsillin.'],
     bagStolen: ['У меня украли сумку.', 'U menya ukrali sumku.'],
     lostPassport: ['У меня пропал паспорт.', 'U menya propal pasport.'],

@@ -49,7 +49,7 @@ export const TURKISH: PhraseTranslations = {
     diabetes: ['Şeker hastasıyım.'],
     pregnant: ['Hamileyim.'],
     peanutAllergy: ['Yer fıstığına alerjim var.'],
-    seafoodAllergy: ['Deniz ürünlerine alerjim var.'],
+    seafoodAllergy: ['Balığa ve kabuklu deniz ürünlerine alerjim var.'],
     penicillinAllergy: ['Penisiline alerjim var.'],
     bagStolen: ['Çantam çalındı.'],
     lostPassport: ['Pasaportumu kaybettim.'],

@@ -49,7 +49,7 @@ export const VIETNAMESE: PhraseTranslations = {
     diabetes: ['Tôi bị bệnh tiểu đường.'],
     pregnant: ['Tôi đang mang thai.'],
     peanutAllergy: ['Tôi bị dị ứng với đậu phộng (lạc).'],
-    seafoodAllergy: ['Tôi bị dị ứng với hải sản.'],
+    seafoodAllergy: ['Tôi bị dị ứng với cá và hải sản (tôm, cua, sò).'],
     penicillinAllergy: ['Tôi bị dị ứng với penicillin.'],
     bagStolen: ['Túi của tôi bị lấy cắp.'],
     lostPassport: ['Tôi bị mất hộ chiếu.'],
