@@ -58,13 +58,13 @@ export const DRUGS_AND_MEDICINES: StoredCustomsArticle[] = [
         name: defineText('Medicines and antibiotics', '藥物及抗生素', '药物及抗生素'),
         description: defineText(
             'A reasonable amount for your own use, in your own baggage, may be exempt from licensing. Antibiotics, Part 1 poisons and medicines that are dangerous drugs need a prescription.',
-            '隨身行李內合理數量的自用藥物或可豁免領證。抗生素、第 1 部毒藥及屬危險藥物的藥品須有處方。',
-            '随身行李内合理数量的自用药物或可豁免领证。抗生素、第 1 部毒药及属危险药物的药品须有处方。',
+            '個人行李內合理數量的自用藥物或可豁免領證。抗生素、第 1 部毒藥及屬危險藥物的藥品須有處方。',
+            '个人行李内合理数量的自用药物或可豁免领证。抗生素、第 1 部毒药及属危险药物的药品须有处方。',
         ),
         advice: defineText(
-            'Carry the prescription, and ask Customs before you travel if you are unsure.',
-            '請帶備處方；如有疑問，出發前向海關查詢。',
-            '请携带处方；如有疑问，出发前向海关查询。',
+            'Carry the prescription. If a medicine may be a dangerous drug, ask the Department of Health before you travel whether it needs a licence too.',
+            '請帶備處方。如藥物可能屬危險藥物，出發前向衞生署查詢是否另須許可證。',
+            '请携带处方。如药物可能属危险药物，出发前向卫生署查询是否还须许可证。',
         ),
         keywords: defineText(
             'medications pills tablets painkillers sleeping insulin',

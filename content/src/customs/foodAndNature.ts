@@ -35,9 +35,9 @@ export const FOOD_AND_NATURE: StoredCustomsArticle[] = [
             '肉类、家禽、野味及蛋类',
         ),
         description: defineText(
-            'Bringing these in needs a licence, permit or certificate.',
-            '輸入這些食物須有牌照、許可證或證明書。',
-            '输入这些食物须有牌照、许可证或证明书。',
+            'Raw or undercooked meat, poultry, game and eggs need an official health certificate, written permission or both, even when vacuum-packed. The maximum penalty is a HK$50,000 fine and 6 months in prison.',
+            '生或未經煮熟的肉類、家禽、野味及蛋類，即使真空包裝，亦須有官方衞生證明書及／或書面准許。違例最高可被罰款 5 萬港元及監禁 6 個月。',
+            '生的或未煮熟的肉类、家禽、野味及蛋类，即使真空包装，也须有官方卫生证明书和／或书面许可。违者最高可被罚款 5 万港元及监禁 6 个月。',
         ),
         advice: defineText(
             'Without the documents, leave them behind.',
@@ -103,8 +103,8 @@ export const FOOD_AND_NATURE: StoredCustomsArticle[] = [
         ),
         advice: defineText(
             'Get a CITES permit and a licence from the Agriculture, Fisheries and Conservation Department first.',
-            '須先取得《公約》（CITES）准許證及漁農自然護理署的許可證。',
-            '须先取得《公约》（CITES）准许证及渔农自然护理署的许可证。',
+            '須先取得《瀕危野生動植物種國際貿易公約》（CITES）准許證及漁農自然護理署的許可證。',
+            '须先取得《濒危野生动植物种国际贸易公约》（CITES）准许证及渔农自然护理署的许可证。',
         ),
         keywords: defineText(
             'ivory coral orchids crocodile leather seahorses caviar wildlife souvenirs',

@@ -18,9 +18,9 @@ export const MONEY_AND_GOODS: StoredCustomsArticle[] = [
             '总额包括现金及不记名可转让票据。',
         ),
         advice: defineText(
-            'Declare it in the Red Channel when you arrive at a control point. At other times, disclose it when a Customs officer asks.',
-            '抵達管制站時須使用紅通道申報；其他情況下，須應海關人員要求披露。',
-            '抵达管制站时须使用红通道申报；其他情况下，须应海关人员要求披露。',
+            'When you arrive at a specified control point, declare it in the Red Channel. Otherwise, disclose it when a Customs officer asks.',
+            '經指明管制站抵港時，須使用紅通道申報；其他情況下，須應海關人員要求披露。',
+            '经指定管制站抵港时，须使用红通道申报；其他情况下，须应海关人员要求披露。',
         ),
         keywords: defineText(
             'money currency banknotes dollars renminbi cheques checks',
@@ -53,9 +53,9 @@ export const MONEY_AND_GOODS: StoredCustomsArticle[] = [
         status: 'controlled',
         name: defineText('Rough diamonds', '未經加工鑽石', '未经加工钻石'),
         description: defineText(
-            'Uncut diamonds need a certificate to enter or leave Hong Kong.',
-            '未經加工鑽石進出香港須有證書。',
-            '未经加工钻石进出香港须有证书。',
+            'Uncut diamonds need a licence or certificate to enter or leave Hong Kong.',
+            '未經加工鑽石進出香港須有許可證或證書。',
+            '未经加工钻石进出香港须有许可证或证书。',
         ),
         advice: OBTAIN_LICENCE,
         keywords: defineText('gems gemstones', '原石 寶石', '原石 宝石'),

@@ -49,9 +49,9 @@ export const TOBACCO_AND_LIQUOR: StoredCustomsArticle[] = [
         status: 'controlled',
         name: defineText('Cigarettes and tobacco', '香煙及煙草', '香烟及烟草'),
         description: defineText(
-            'At 18 or over you may bring in duty-free 19 cigarettes, or 1 cigar (25 g in total if more than one), or 25 g of other tobacco.',
-            '年滿 18 歲可免稅攜帶 19 支香煙，或 1 支雪茄（多於 1 支則總重不超過 25 克），或 25 克其他煙草。',
-            '年满 18 岁可免税携带 19 支香烟，或 1 支雪茄（多于 1 支则总重不超过 25 克），或 25 克其他烟草。',
+            'At 18 or over you may bring in, duty-free and for your own use, 19 cigarettes, or 1 cigar (25 g in total if more than one), or 25 g of other tobacco.',
+            '年滿 18 歲可免稅攜帶 19 支香煙，或 1 支雪茄（多於 1 支則總重不超過 25 克），或 25 克其他煙草，只限自用。',
+            '年满 18 岁可免税携带 19 支香烟，或 1 支雪茄（多于 1 支则总重不超过 25 克），或 25 克其他烟草，仅限自用。',
         ),
         advice: DECLARE_EXCESS,
         keywords: defineText(
@@ -71,9 +71,9 @@ export const TOBACCO_AND_LIQUOR: StoredCustomsArticle[] = [
             '酒精浓度超过 30% 的酒类',
         ),
         description: defineText(
-            'At 18 or over you may bring in 1 litre duty-free. Hong Kong ID card holders must have been away for at least 24 hours.',
-            '年滿 18 歲可免稅攜帶 1 公升。香港身份證持有人須離港不少於 24 小時。',
-            '年满 18 岁可免税携带 1 升。香港身份证持有人须离港不少于 24 小时。',
+            'At 18 or over you may bring in 1 litre duty-free for your own use. Hong Kong ID card holders must have been away for at least 24 hours.',
+            '年滿 18 歲可免稅攜帶 1 公升自用。香港身份證持有人須離港不少於 24 小時。',
+            '年满 18 岁可免税携带 1 升自用。香港身份证持有人须离港不少于 24 小时。',
         ),
         advice: DECLARE_EXCESS,
         keywords: defineText(

@@ -57,9 +57,9 @@ export const WEAPONS: StoredCustomsArticle[] = [
         status: 'controlled',
         name: defineText('Fireworks and explosives', '煙花爆竹及爆炸品', '烟花爆竹及爆炸品'),
         description: defineText(
-            'They can be carried only with a licence or permit.',
-            '須有牌照或許可證才可運送。',
-            '须有牌照或许可证才可运送。',
+            'Importing or exporting them needs a licence or permit.',
+            '進出口須有牌照或許可證。',
+            '进出口须有牌照或许可证。',
         ),
         advice: DO_NOT_CARRY,
         keywords: defineText('firecrackers sparklers', '炮仗 煙火', '鞭炮 烟火'),
