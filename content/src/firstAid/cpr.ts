@@ -12,9 +12,9 @@ export const ADULT_CPR = defineTopic({
         '没有反应，也没有正常呼吸',
     ),
     emergencyAdvice: defineText(
-        'Call 999 now. Put the phone on speaker and start pressing.',
-        '立即致電 999，開啟擴音，然後開始按壓。',
-        '立即拨打 999，开启免提，然后开始按压。',
+        'Call 999 now. Put the phone on speaker and start CPR.',
+        '立即致電 999，開啟擴音，然後開始心肺復甦法。',
+        '立即拨打 999，开启免提，然后开始心肺复苏法。',
     ),
     steps: [
         defineText(
@@ -91,9 +91,9 @@ export const CHILD_CPR = defineTopic({
             '先吹气 5 次\n儿童：捏住鼻子，用口封住他的口。1 岁以下婴儿：同时封住口和鼻。每次轻吹 1 秒，至胸口升起。',
         ),
         defineText(
-            'Push the centre of the chest 30 times\nChild: heel of one hand, about 5 cm deep. Baby: two thumbs with your hands around the chest, or the heel of one hand, about 4 cm deep. Push 100–120 times a minute.',
-            '按壓胸口中央 30 次\n兒童：用一隻手的掌根，按下約 5 厘米。嬰兒：雙手環抱胸部用兩隻拇指按，或用一隻手的掌根，按下約 4 厘米。每分鐘 100 至 120 次。',
-            '按压胸口中央 30 次\n儿童：用一只手的掌根，按下约 5 厘米。婴儿：双手环抱胸部用两只拇指按，或用一只手的掌根，按下约 4 厘米。每分钟 100 至 120 次。',
+            'Push the centre of the chest 30 times\nChild: heel of one hand, or both hands for a bigger child, about 5 cm deep. Baby: two thumbs with your hands around the chest, or the heel of one hand, about 4 cm deep. Push 100–120 times a minute.',
+            '按壓胸口中央 30 次\n兒童：用一隻手的掌根（較大的兒童可用雙手），按下約 5 厘米。嬰兒：雙手環抱胸部用兩隻拇指按，或用一隻手的掌根，按下約 4 厘米。每分鐘 100 至 120 次。',
+            '按压胸口中央 30 次\n儿童：用一只手的掌根（较大的儿童可用双手），按下约 5 厘米。婴儿：双手环抱胸部用两只拇指按，或用一只手的掌根，按下约 4 厘米。每分钟 100 至 120 次。',
         ),
         defineText(
             'Repeat 2 breaths and 30 pushes\nBreaths matter for children, because the cause is usually a breathing problem. Continue until help takes over or they breathe normally.',
@@ -124,5 +124,11 @@ export const CHILD_CPR = defineTopic({
     ],
     hasMetronome: true,
     relatedTopicIds: ['infant-choking', 'choking', 'recovery-position'],
-    sources: [SOURCES.stJohn, SOURCES.nhsInfantCpr, SOURCES.ahaCpr2025, SOURCES.nationalFirstAid],
+    sources: [
+        SOURCES.stJohn,
+        SOURCES.stJohnMalta,
+        SOURCES.nhsInfantCpr,
+        SOURCES.ahaCpr2025,
+        SOURCES.nationalFirstAid,
+    ],
 });

@@ -38,7 +38,7 @@ export const CHEST_PAIN = defineTopic({
     cautions: [
         defineText(
             'Do not give aspirin to anyone who is under 16, allergic to it, or has been told not to take it.',
-            '未滿 16 歲、對亞士匹靈敏感或醫生囑咐不可服用的人，不可給予亞士匹靈。',
+            '未滿 16 歲、對亞士匹靈過敏或醫生囑咐不可服用的人，不可給予亞士匹靈。',
             '未满 16 岁、对阿司匹林过敏或医生嘱咐不可服用的人，不可给予阿司匹林。',
         ),
     ],
@@ -91,7 +91,7 @@ export const STROKE = defineTopic({
         ),
     ],
     relatedTopicIds: ['recovery-position', 'adult-cpr'],
-    sources: [SOURCES.ahaFirstAid2024, SOURCES.calmCue],
+    sources: [SOURCES.ahaFirstAid2024, SOURCES.strokeFoundation, SOURCES.calmCue],
 });
 
 export const ANAPHYLAXIS = defineTopic({

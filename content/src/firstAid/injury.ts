@@ -70,7 +70,7 @@ export const BURNS = defineTopic({
     emergencyAdvice: defineText(
         'Call 999 or go to A&E if the burn is bigger than their hand, is white or charred, blisters on the face, limbs or genitals, is chemical or electrical, or they breathed in smoke.',
         '如傷處大過傷者手掌、變白或燒焦，面部、四肢或私處起水泡，屬化學或觸電燒傷，或曾吸入濃煙，致電 999 或前往急症室。',
-        '如伤处大过伤者手掌、变白或烧焦，面部、四肢或私处起水疱，属化学或触电烧伤，或曾吸入浓烟，拨打 999 或前往急症室。',
+        '如伤处大过伤者手掌、变白或烧焦，面部、四肢或私处起水疱，属化学或触电烧伤，或曾吸入浓烟，拨打 999 或前往急诊室。',
     ),
     steps: [
         defineText(

@@ -26,9 +26,9 @@ export const HEAT_STROKE = defineTopic({
             '移到阴凉处\n脱去多余衣物。不论皮肤干燥还是有汗，都可能是中暑。',
         ),
         defineText(
-            'Cool them at once\nIf it is safe, put them in cool water up to the neck and keep the face clear. Otherwise soak them with water and fan them.',
-            '立即降溫\n如情況安全，把頸部以下浸在涼水中，面部要離開水面。否則用水淋濕全身並搧風。',
-            '立即降温\n如情况安全，把颈部以下浸在凉水中，面部要离开水面。否则用水淋湿全身并扇风。',
+            'Cool them at once\nIf it is safe, put them in cool water up to the neck and hold the head above the water. Otherwise soak them with water and fan them.',
+            '立即降溫\n如情況安全，把頸部以下浸在涼水中，並托住頭部，使其高於水面。否則用水淋濕全身並搧風。',
+            '立即降温\n如情况安全，把颈部以下浸在凉水中，并托住头部，使其高于水面。否则用水淋湿全身并扇风。',
         ),
         defineText(
             'Put cold packs on the neck, armpits and groin\nWet cloths work too. Wrap ice in cloth. Keep cooling while you wait.',
@@ -84,8 +84,8 @@ export const HYPOTHERMIA = defineTopic({
     cautions: [
         defineText(
             'Do not rub the skin or use a hot bath.',
-            '不要搓揉皮膚或浸熱水。',
-            '不要搓揉皮肤或浸热水。',
+            '不要搓揉皮膚或浸熱水浴。',
+            '不要搓揉皮肤或泡热水澡。',
         ),
         defineText('Do not give alcohol.', '不要給予酒精。', '不要给予酒精。'),
     ],
@@ -164,14 +164,14 @@ export const DROWNING = defineTopic({
             '在岸上施救\n伸出长竿或绳索，或抛出浮物。',
         ),
         defineText(
-            'Out of the water, check their breathing\nTilt the head back, lift the chin and watch for up to 10 seconds.',
-            '救上岸後，檢查呼吸\n按額提起下巴，觀察不多於 10 秒。',
-            '救上岸后，检查呼吸\n按额提起下巴，观察不多于 10 秒。',
+            'Out of the water, check response and breathing\nIf they do not respond, tilt the head back, lift the chin and watch for breathing for up to 10 seconds.',
+            '救上岸後，檢查反應和呼吸\n如沒有反應，按額提起下巴，用不多於 10 秒觀察呼吸。',
+            '救上岸后，检查反应和呼吸\n如没有反应，按额提起下巴，用不多于 10 秒观察呼吸。',
         ),
         defineText(
-            'Not breathing normally? Give 5 breaths\nPinch the nose, cover the mouth with yours and blow until the chest rises.',
-            '沒有正常呼吸？先吹氣 5 次\n捏住鼻子，用口封住他的口，吹氣至胸口升起。',
-            '没有正常呼吸？先吹气 5 次\n捏住鼻子，用口封住他的口，吹气至胸口升起。',
+            'No response and not breathing normally? Give 5 breaths\nPinch the nose, cover the mouth with yours and blow until the chest rises.',
+            '沒有反應也沒有正常呼吸？先吹氣 5 次\n捏住鼻子，用口封住他的口，吹氣至胸口升起。',
+            '没有反应也没有正常呼吸？先吹气 5 次\n捏住鼻子，用口封住他的口，吹气至胸口升起。',
         ),
         defineText(
             'Repeat 30 pushes and 2 breaths\nPush the centre of the chest 100–120 times a minute. If you cannot give breaths, keep pushing. Dry the chest before using an AED.',
@@ -179,9 +179,9 @@ export const DROWNING = defineTopic({
             '重复按压 30 次、吹气 2 次\n按压胸口中央，每分钟 100 至 120 次。如无法吹气，就持续按压。使用 AED 前先抹干胸口。',
         ),
         defineText(
-            'If they are breathing, keep them warm\nUse the recovery position and keep watching their breathing.',
-            '如有呼吸，為他保暖\n擺放成復原臥式，並繼續觀察呼吸。',
-            '如有呼吸，为他保暖\n摆放成复原卧位，并继续观察呼吸。',
+            'If they are breathing normally, keep them warm\nUse the recovery position if they do not respond. Keep watching their breathing.',
+            '如呼吸正常，為他保暖\n如沒有反應，擺放成復原臥式。繼續觀察呼吸。',
+            '如呼吸正常，为他保暖\n如没有反应，摆放成复原卧位。继续观察呼吸。',
         ),
     ],
     cautions: [

@@ -1,4 +1,4 @@
-/** docs/safety-content.md says which of these are primary and which are reports or copies. */
+/** "Via" marks a second-hand citation: a report or copy of the advice of the named body. */
 export const SOURCES = {
     ahaCpr2025:
         'American Heart Association, 2025 CPR guidelines (via protrainings.com and epocrates.com)',
@@ -21,7 +21,7 @@ export const SOURCES = {
     nhsInfantCpr: 'NHS, how to resuscitate a child (lambethccg.nhs.uk)',
     nhsRecovery: 'NHS, recovery position (via midmeds.co.uk and knowyourdoctor.com.cy)',
     niDirect: 'nidirect, burns and scalds (nidirect.gov.uk)',
-    prima: 'Prima, choking first aid (pressreader.com)',
+    redCrossChoking: 'American Red Cross, choking in pregnancy (via sharecare.com)',
     saudiHealthMinistry: 'Saudi Ministry of Health, drowning (moh.gov.sa)',
     sharecare: 'Sharecare, heat stroke first aid (sharecare.com)',
     stJohn: 'St John Ambulance (sja.org.uk)',
@@ -29,4 +29,5 @@ export const SOURCES = {
     stJohnCymru: 'St John Ambulance Cymru (sjacymru.org.uk)',
     stJohnFractures: 'St John Ambulance, fractures (via lowestoftjournal.co.uk)',
     stJohnMalta: 'St John Ambulance Malta (stjohnmalta.org)',
+    strokeFoundation: 'Stroke Foundation, Australia (strokefoundation.org.au)',
 };

@@ -63,7 +63,7 @@ export const HELPLINES: StoredHelpline[] = assignRanks<UnrankedHelpline>([
         defineText(
             '24 hours. Also on WhatsApp at this number.',
             '24 小時，亦可用 WhatsApp 聯絡此號碼。',
-            '24 小时，亦可用 WhatsApp 联络此号码。',
+            '24 小时，亦可用 WhatsApp 联系此号码。',
         ),
     ),
     defineHelpline(

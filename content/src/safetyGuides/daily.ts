@@ -22,7 +22,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Take your phone, keys and a wet towel if they are at hand. Leave valuables.',
-                        '如就在手邊，帶上手提電話、鎖匙和濕毛巾。不要收拾財物。',
+                        '如就在手邊，帶上手機、鎖匙和濕毛巾。不要收拾財物。',
                         '如就在手边，带上手机、钥匙和湿毛巾。不要收拾财物。',
                     ),
                     defineText(
@@ -61,7 +61,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                 heading: defineText('Prepare now', '平日準備', '平日准备'),
                 points: [
                     defineText(
-                        'Walk both escape routes with your family and agree where to meet.',
+                        'Walk every escape route with your family and agree where to meet.',
                         '與家人走一遍各條逃生路線，約定集合地點。',
                         '与家人走一遍各条逃生路线，约定集合地点。',
                     ),
@@ -93,7 +93,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                 heading: defineText('If you smell gas', '如聞到氣體味', '如闻到燃气味'),
                 points: [
                     defineText(
-                        'Use no flame, switch or phone inside the flat. A spark can ignite the gas.',
+                        'Use no flame, switch or phone inside the flat. A spark can cause an explosion.',
                         '不要在單位內點火、開關電掣或使用電話，火花可引致爆炸。',
                         '不要在住所内点火、开关电器或使用电话，火花可引致爆炸。',
                     ),
@@ -199,7 +199,7 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Never share a one-time code, or open a payment link in a message.',
                         '切勿透露一次性密碼，也不要開啟訊息內的付款連結。',
-                        '切勿透露一次性密码，也不要开启信息内的付款链接。',
+                        '切勿透露一次性密码，也不要打开信息内的付款链接。',
                     ),
                     defineText(
                         'Unsure? Call the Anti-Scam Helpline on 18222, at any hour.',
@@ -214,11 +214,11 @@ export const DAILY_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Call your bank at once to stop the payment, then change your passwords.',
                         '立即聯絡銀行要求止付，然後更改密碼。',
-                        '立即联络银行要求止付，然后更改密码。',
+                        '立即联系银行要求止付，然后更改密码。',
                     ),
                     defineText(
                         'Keep the messages and transfer records, and report it at a police station.',
-                        '保留訊息和轉帳紀錄，到警署報案。',
+                        '保留訊息和轉帳記錄，到警署報案。',
                         '保留信息和转账记录，到警署报案。',
                     ),
                     defineText(

@@ -42,8 +42,8 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Say how many you are, who is hurt, and how much battery you have.',
-                        '說明人數、傷勢和電話剩餘電量。',
-                        '说明人数、伤势和电话剩余电量。',
+                        '說明人數、傷勢和手機剩餘電量。',
+                        '说明人数、伤势和手机剩余电量。',
                     ),
                 ],
             },
@@ -62,8 +62,8 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Dim the screen and keep the line free for rescuers.',
-                        '調暗屏幕，保持電話暢通，方便救援人員聯絡。',
-                        '调暗屏幕，保持电话畅通，方便救援人员联络。',
+                        '調暗螢幕，保持電話暢通，方便救援人員聯絡。',
+                        '调暗屏幕，保持电话畅通，方便救援人员联系。',
                     ),
                 ],
             },
@@ -74,7 +74,7 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
     {
         id: 'hiking',
         group: 'outdoor',
-        title: defineText('Hiking', '行山', '徒步'),
+        title: defineText('Hiking', '遠足', '徒步'),
         summary: defineText(
             'Plan for heat, daylight and patchy signal',
             '為酷熱、天黑和訊號不穩作好準備',
@@ -96,7 +96,7 @@ export const HIKING_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Tell someone your route and finishing time, and start hiker tracking.',
-                        '把路線和預計完成時間告訴親友，並開啟行山追蹤。',
+                        '把路線和預計完成時間告訴親友，並開啟遠足追蹤。',
                         '把路线和预计完成时间告诉亲友，并开启徒步追踪。',
                     ),
                     defineText(

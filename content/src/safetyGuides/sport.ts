@@ -5,7 +5,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
     {
         id: 'cycling',
         group: 'outdoor',
-        title: defineText('Cycling', '踏單車', '骑自行车'),
+        title: defineText('Cycling', '踏單車', '骑行'),
         summary: defineText(
             'Rules for cycle tracks and roads',
             '單車徑及道路守則',
@@ -32,8 +32,8 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                 points: [
                     defineText(
                         'Use the cycle track where there is one. Keep left, in single file.',
-                        '有單車徑就要使用。靠左，單行前進。',
-                        '有自行车道就要使用。靠左，单行前进。',
+                        '有單車徑就要使用。靠左，排成單行前進。',
+                        '有自行车道就要使用。靠左，排成一列前进。',
                     ),
                     defineText(
                         'Obey traffic lights and signs. Get off and push at pedestrian crossings.',
@@ -42,8 +42,8 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Riding on the pavement and carrying a passenger are offences.',
-                        '在行人路上踏單車或載人均屬違法。',
-                        '在人行道上骑自行车或载人均属违法。',
+                        '在行人路上踏單車屬違法，用單車載人亦屬違法。',
+                        '在人行道上骑行属违法，骑车载人也属违法。',
                     ),
                     defineText(
                         'Slow down before slopes, subways and bollards, and watch for children.',
@@ -57,7 +57,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                 points: [
                     defineText(
                         'Warn other riders and call 999 if anyone is hurt. Do not move someone with neck or back pain unless they are in danger.',
-                        '警告其他騎行人士，有人受傷就致電 999。除非身處險境，不要移動頸或背部疼痛的傷者。',
+                        '警告其他踏單車的人，有人受傷就致電 999。除非身處險境，不要移動頸或背部疼痛的傷者。',
                         '警告其他骑行人士，有人受伤就拨打 999。除非身处险境，不要移动颈或背部疼痛的伤者。',
                     ),
                 ],
@@ -95,7 +95,7 @@ export const SPORT_GUIDES: UnrankedGuide[] = [
                         '不要独自或酒后游泳。儿童要在伸手可及的范围内。',
                     ),
                     defineText(
-                        'Wear a life jacket on a kayak or paddleboard. Do not jump into rock pools.',
+                        'Wear a life jacket on a kayak or paddleboard. Do not jump into stream pools.',
                         '划獨木舟或直立板要穿救生衣。不要跳入石澗水潭。',
                         '划独木舟或桨板要穿救生衣。不要跳入石涧水潭。',
                     ),

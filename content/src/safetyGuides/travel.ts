@@ -9,7 +9,7 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
         summary: defineText(
             'Alerts, documents, insurance and contacts',
             '警示、證件、保險及聯絡方法',
-            '警示、证件、保险及联络方法',
+            '警示、证件、保险及联系方式',
         ),
         sections: [
             {
@@ -48,7 +48,7 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Save +852 1868, your insurer’s number and the local emergency number.',
                         '儲存 +852 1868、保險公司和當地的緊急電話號碼。',
-                        '储存 +852 1868、保险公司和当地的紧急电话号码。',
+                        '保存 +852 1868、保险公司和当地的紧急电话号码。',
                     ),
                     defineText(
                         'Carry medicines in their own packaging with the prescription, and check that they are allowed.',
@@ -91,7 +91,7 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Call +852 1868, at any hour, or the nearest Chinese embassy or consulate, about a replacement travel document.',
                         '隨時致電 +852 1868，或聯絡最近的中國使領館，查詢如何補領旅行證件。',
-                        '随时拨打 +852 1868，或联络最近的中国使领馆，查询如何补领旅行证件。',
+                        '随时拨打 +852 1868，或联系最近的中国使领馆，查询如何补领旅行证件。',
                     ),
                     defineText(
                         'Tell your airline if you may miss your flight.',
@@ -103,14 +103,14 @@ export const TRAVEL_GUIDES: UnrankedGuide[] = [
             {
                 heading: defineText(
                     'If your wallet or phone is gone',
-                    '如遺失錢包或電話',
-                    '如遗失钱包或电话',
+                    '如遺失錢包或手機',
+                    '如遗失钱包或手机',
                 ),
                 points: [
                     defineText(
                         'Freeze your cards and SIM, and lock the phone from another device.',
-                        '凍結銀行卡和電話卡，並用另一部裝置鎖上電話。',
-                        '冻结银行卡和电话卡，并用另一台设备锁上电话。',
+                        '凍結銀行卡和電話卡，並用另一部裝置鎖上手機。',
+                        '冻结银行卡和电话卡，并用另一台设备锁定手机。',
                     ),
                     defineText(
                         'Keep the police report and receipts for your insurer.',

@@ -82,8 +82,8 @@ export const TRAVEL_EMERGENCY_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Hide: if you cannot leave, get behind something solid, block the door and silence your phone.',
-                        '避：如無法離開，躲在堅固物件後面，堵住門口，把電話調至靜音。',
-                        '避：如无法离开，躲在坚固物件后面，堵住门口，把电话调至静音。',
+                        '避：如無法離開，躲在堅固物件後面，堵住門口，把手機調至靜音。',
+                        '避：如无法离开，躲在坚固物件后面，堵住门口，把手机调至静音。',
                     ),
                     defineText(
                         'Report: once safe, call 999 or the local emergency number. Say where, how many, and what weapons.',

@@ -19,7 +19,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                 points: [
                     defineText(
                         'Rethink hikes and boat trips. Stay away from the shore: swells arrive before the wind.',
-                        '重新考慮行山和出海計劃。遠離岸邊，湧浪會比強風先到。',
+                        '重新考慮遠足和出海計劃。遠離岸邊，湧浪會比強風先到。',
                         '重新考虑徒步和出海计划。远离岸边，涌浪会比强风先到。',
                     ),
                     defineText(
@@ -29,8 +29,8 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     ),
                     defineText(
                         'Charge phones, and keep water, food, medicine and a torch at home.',
-                        '為電話充電，在家備妥食水、食物、藥物和電筒。',
-                        '为电话充电，在家备妥饮用水、食物、药物和手电筒。',
+                        '為手機充電，在家備妥食水、食物、藥物和電筒。',
+                        '为手机充电，在家备妥饮用水、食物、药物和手电筒。',
                     ),
                 ],
             },
@@ -80,7 +80,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
     {
         id: 'rainstorm',
         group: 'weather',
-        title: defineText('Rainstorm and flooding', '暴雨及水浸', '暴雨及水浸'),
+        title: defineText('Rainstorm and flooding', '暴雨及水浸', '暴雨及积水'),
         summary: defineText(
             'Amber, red and black rain, flash floods and lightning',
             '黃、紅、黑雨，山洪及雷暴',
@@ -93,7 +93,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Amber: expect flooding in low-lying places. Red: put off journeys. Black: stay where you are if it is safe.',
                         '黃雨：低窪地區可能水浸。紅雨：押後行程。黑雨：留在安全的地方。',
-                        '黄雨：低洼地区可能水浸。红雨：推迟行程。黑雨：留在安全的地方。',
+                        '黄雨：低洼地区可能积水。红雨：推迟行程。黑雨：留在安全的地方。',
                     ),
                     defineText(
                         'Leave basements, underground car parks and subways if water starts to enter.',
@@ -103,7 +103,7 @@ export const WEATHER_GUIDES: UnrankedGuide[] = [
                     defineText(
                         'Do not walk or drive through floodwater.',
                         '不要步行或駕車穿越水浸地方。',
-                        '不要步行或驾车穿越水浸地方。',
+                        '不要步行或驾车穿越积水路段。',
                     ),
                 ],
             },
