@@ -58,7 +58,7 @@ export const alerts = defineTranslations({
     notFoundTitle: ['This alert isn’t available', '找不到此警示', '找不到此警示'],
     notFoundMessage: [
         'It may have been lifted, or your phone may be offline.',
-        '警示可能已解除，或你的電話未有連線。',
+        '警示可能已解除，或你的手機未有連線。',
         '警示可能已解除，或你的手机未联网。',
     ],
     'level.amber': ['Amber', '黃色', '黄色'],

@@ -29,7 +29,7 @@ export const firstAid = defineTranslations({
     'metronome.soundStopped': [
         'Sound is off. Follow the light.',
         '聲音已停止，請跟隨燈號按壓。',
-        '声音已停止，请跟随灯号按压。',
+        '声音已停止，请跟随闪灯按压。',
     ],
     'metronome.resumeSound': ['Turn the sound back on', '重新播放聲音', '重新播放声音'],
     'metronome.lockScreenTitle': ['CPR beat', '心肺復甦節拍', '心肺复苏节拍'],

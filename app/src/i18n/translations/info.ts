@@ -11,7 +11,7 @@ export const info = defineTranslations({
     'district.automaticHint': ['Needs location access', '需要位置權限', '需要位置权限'],
 
     'helplines.title': ['Helplines', '求助熱線', '求助热线'],
-    'helplines.summary': ['Tap a number to call', '輕按號碼即可致電', '轻按号码即可拨打'],
+    'helplines.summary': ['Tap a number to call', '點按號碼即可致電', '点按号码即可拨打'],
     'helplines.group.emergency': ['Life in danger', '危及生命', '危及生命'],
     'helplines.group.abroad': ['In trouble outside Hong Kong', '在香港境外遇事', '在香港境外遇事'],
     'helplines.group.emotional': ['Someone to talk to', '情緒支援', '情绪支援'],
@@ -20,7 +20,7 @@ export const info = defineTranslations({
     'helplines.call': [
         'Call {{name}}, {{phone}}',
         '致電{{name}}，{{phone}}',
-        '致电{{name}}，{{phone}}',
+        '拨打{{name}}，{{phone}}',
     ],
     'helplines.sms': [
         'Text {{name}}, {{phone}}',
@@ -29,8 +29,8 @@ export const info = defineTranslations({
     ],
     'helplines.smsFailed': [
         'Couldn’t open your messages. Text {{phone}} from your registered phone.',
-        '未能開啟短訊。請用已登記的電話發短訊至 {{phone}}。',
-        '未能开启短信。请用已登记的电话发短信至 {{phone}}。',
+        '未能開啟短訊。請用已登記的手機發短訊至 {{phone}}。',
+        '无法打开短信。请用已登记的手机发短信至 {{phone}}。',
     ],
 
     'guides.title': ['Safety guides', '安全指南', '安全指南'],
@@ -50,8 +50,8 @@ export const info = defineTranslations({
     'guides.whoToCall': ['Who to call', '求助電話', '求助电话'],
 
     'nearby.title': ['Nearby help', '附近求助', '附近求助'],
-    'nearby.summary': ['A&E, police and clinics', '急症室、警署及診所', '急症室、警署及诊所'],
-    'nearby.type.ae': ['A&E', '急症室', '急症室'],
+    'nearby.summary': ['A&E, police and clinics', '急症室、警署及診所', '急诊室、警署及诊所'],
+    'nearby.type.ae': ['A&E', '急症室', '急诊室'],
     'nearby.type.police': ['Police', '警署', '警署'],
     'nearby.type.gopc': ['Clinics', '門診診所', '门诊诊所'],
     'nearby.type.firstAid': ['First aid stations', '急救站', '急救站'],
@@ -59,7 +59,7 @@ export const info = defineTranslations({
     'nearby.about.ae': [
         'Emergency departments, by direct distance',
         '醫院急症室。所示為直線距離。',
-        '医院急症室。所示为直线距离。',
+        '医院急诊室。所示为直线距离。',
     ],
     'nearby.about.police': [
         'Police report rooms, by direct distance',
@@ -69,17 +69,17 @@ export const info = defineTranslations({
     'nearby.about.gopc': [
         'General out-patient clinics, now named Family Medicine Clinics. They do not treat emergencies, so call before you go.',
         '普通科門診診所，現稱家庭醫學診所。不設急症服務，前往前請先致電。',
-        '普通科门诊诊所，现称家庭医学诊所。不设急症服务，前往前请先致电。',
+        '普通科门诊诊所，现称家庭医学诊所。不设急诊服务，前往前请先致电。',
     ],
     'nearby.about.firstAid': [
         'Country park first aid stations. They may not be staffed when you arrive.',
         '郊野公園急救站。到達時未必有人當值。',
-        '郊野公园急救站。到达时未必有人当值。',
+        '郊野公园急救站。到达时未必有人值班。',
     ],
     'nearby.about.helpStation': [
         'Country park management centres. They may not be staffed when you arrive.',
         '郊野公園管理站。到達時未必有人當值。',
-        '郊野公园管理站。到达时未必有人当值。',
+        '郊野公园管理站。到达时未必有人值班。',
     ],
     'nearby.fromPosition': ['From your position', '由你的位置起計', '由你的位置算起'],
     'nearby.fromOldPosition': [
@@ -108,14 +108,14 @@ export const info = defineTranslations({
     'nearby.locationReason': [
         'With your location, the nearest places come first.',
         '取得你的位置後，最近的設施會排在最前。',
-        '取得你的位置后，最近的设施会排在最前。',
+        '获取你的位置后，最近的设施会排在最前。',
     ],
     'nearby.noFirstAid': [
         'We have no list of first aid stations',
         '暫未有急救站名單',
-        '暂未有急救站名单',
+        '暂无急救站名单',
     ],
-    'nearby.noFacilities': ['None are listed yet', '暫未有這類設施的資料', '暂未有这类设施的资料'],
+    'nearby.noFacilities': ['None are listed yet', '暫未有這類設施的資料', '暂无这类设施的信息'],
     'nearby.noFacilitiesHint': [
         'There may still be one near you. If someone needs help now, call 999.',
         '附近仍可能有這類設施。如有人急需協助，請致電 999。',

@@ -33,7 +33,7 @@ export const phrasebook = defineTranslations({
     ],
     voiceMissing: [
         'No {{language}} voice on this phone',
-        '這部電話沒有{{language}}語音',
+        '這部手機沒有{{language}}語音',
         '此手机没有{{language}}语音',
     ],
     speechFailed: [
@@ -48,7 +48,7 @@ export const phrasebook = defineTranslations({
     ],
     'installVoice.android': [
         'Search your phone’s Settings for “text-to-speech”, open the engine’s settings and install its voice data. You can still show the phrase on screen.',
-        '請在電話設定搜尋「文字轉語音」，開啟引擎設定並安裝語音資料。你仍可把句子給對方看。',
+        '請在手機設定搜尋「文字轉語音」，開啟引擎設定並安裝語音資料。你仍可把句子給對方看。',
         '请在手机设置中搜索“文字转语音”，打开引擎设置并安装语音数据。你仍可把句子给对方看。',
     ],
     showPhrase: ['Show the phrase', '顯示句子', '显示句子'],

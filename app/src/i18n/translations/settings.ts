@@ -12,12 +12,12 @@ export const settings = defineTranslations({
     'topic.weather': ['Weather warnings', '天氣警告', '天气警告'],
     'topic.travel': ['Travel alerts', '外遊警示', '外游警示'],
     'topic.traffic': ['Special traffic arrangements', '特別交通安排', '特别交通安排'],
-    'channel.tracking': ['Hiker tracking', '遠足留蹤', '远足留踪'],
+    'channel.tracking': ['Hiker tracking', '遠足追蹤', '徒步追踪'],
     'channel.offTrail': ['Off-trail warnings', '偏離路線警告', '偏离路线警告'],
     alwaysOn: ['Always on', '長期開啟', '始终开启'],
     channelDisabled: [
         'Switched off in your phone’s settings',
-        '已在電話設定中關閉',
+        '已在手機設定中關閉',
         '已在手机设置中关闭',
     ],
     promptTitle: ['Get alerts as they are issued', '即時接收警示', '即时接收警示'],
@@ -27,7 +27,7 @@ export const settings = defineTranslations({
         '允许通知，以接收紧急、天气及外游警示。',
     ],
     allow: ['Allow', '允許', '允许'],
-    blockedTitle: ['Alerts can’t reach this phone', '這部電話未能接收警示', '此手机无法接收警示'],
+    blockedTitle: ['Alerts can’t reach this phone', '這部手機未能接收警示', '此手机无法接收警示'],
     blockedMessage: [
         'Notifications are off for Waypost, emergency alerts included.',
         '同路的通知已關閉，包括緊急警示。',
@@ -35,7 +35,7 @@ export const settings = defineTranslations({
     ],
     channelsBlockedTitle: [
         'Some alerts can’t reach this phone',
-        '這部電話未能接收部分警示',
+        '這部手機未能接收部分警示',
         '此手机无法接收部分警示',
     ],
     registrationFailedTitle: [
@@ -52,7 +52,7 @@ export const settings = defineTranslations({
     language: ['Language', '語言', '语言'],
     theme: ['Theme', '主題', '主题'],
     textSize: ['Text size', '文字大小', '文字大小'],
-    followPhone: ['Same as phone', '跟隨電話設定', '跟随手机设置'],
+    followPhone: ['Same as phone', '跟隨手機設定', '跟随手机设置'],
     'theme.light': ['Light', '淺色', '浅色'],
     'theme.dark': ['Dark', '深色', '深色'],
     'textSize.large': ['Large', '大', '大'],
@@ -63,8 +63,8 @@ export const settings = defineTranslations({
     clearCacheTitle: ['Clear the cache?', '清除快取？', '清除缓存？'],
     clearCacheMessage: [
         'Downloaded lists and maps won’t work offline until they load again. Your journal, contacts, favourites, stamps and hiker tracking are not affected.',
-        '已下載的列表及地圖須重新載入才可離線使用。你的日誌、聯絡人、收藏、印章及遠足留蹤不受影響。',
-        '已下载的列表及地图须重新加载才可离线使用。你的日志、联系人、收藏、印章及远足留踪不受影响。',
+        '已下載的列表及地圖須重新載入才可離線使用。你的日誌、聯絡人、收藏、印章及遠足追蹤不受影響。',
+        '已下载的列表及地图须重新加载才可离线使用。你的日志、联系人、收藏、印章及徒步追踪不受影响。',
     ],
     cacheCleared: ['Cache cleared', '已清除快取', '已清除缓存'],
     clearCacheFailed: [

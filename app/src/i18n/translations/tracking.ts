@@ -12,7 +12,7 @@ export const tracking = defineTranslations({
         '在 24 小時內每 5 分鐘傳送一次你的位置，鎖上螢幕亦會繼續。',
         '在 24 小时内每 5 分钟发送一次你的位置，锁屏后也会继续。',
     ],
-    'phone.label': ['Your mobile number', '你的手提電話號碼', '你的手机号码'],
+    'phone.label': ['Your mobile number', '你的手機號碼', '你的手机号码'],
     'phone.hint': [
         'The number your family would give to rescuers',
         '即家人會向救援人員提供的號碼',
@@ -20,23 +20,23 @@ export const tracking = defineTranslations({
     ],
     'phone.error': [
         'Enter your 8-digit mobile number, starting with 4 to 9',
-        '請輸入以 4 至 9 開頭的 8 位數字手提電話號碼',
+        '請輸入以 4 至 9 開頭的 8 位數字香港手機號碼',
         '请输入以 4 至 9 开头的 8 位香港手机号码',
     ],
     consent: [
         'By starting, you agree that Waypost stores your number, route and battery level, and shows them to rescuers who look up your number. They are deleted when you stop, or after 24 hours.',
-        '開始即表示你同意同路儲存你的電話號碼、路線及電量，並向查詢你號碼的救援人員顯示。資料會在你停止追蹤時或 24 小時後刪除。',
+        '開始即表示你同意同路儲存你的手機號碼、路線及電量，並向查詢你號碼的救援人員顯示。資料會在你停止追蹤時或 24 小時後刪除。',
         '开始即表示你同意同路保存你的手机号码、路线和电量，并向查询你号码的救援人员显示。数据会在你停止追踪时或 24 小时后删除。',
     ],
     consentExtended: [
         'By starting, you agree that Waypost stores your number, route and battery level, and shows them to rescuers who look up your number. They are deleted when you stop, or 7 days after tracking ends.',
-        '開始即表示你同意同路儲存你的電話號碼、路線及電量，並向查詢你號碼的救援人員顯示。資料會在你停止追蹤時或追蹤結束 7 日後刪除。',
+        '開始即表示你同意同路儲存你的手機號碼、路線及電量，並向查詢你號碼的救援人員顯示。資料會在你停止追蹤時或追蹤結束 7 日後刪除。',
         '开始即表示你同意同路保存你的手机号码、路线和电量，并向查询你号码的救援人员显示。数据会在你停止追踪时或追踪结束 7 天后删除。',
     ],
     emergencyNote: [
         'Nobody is watching live.\nIn an emergency, always call 999.',
         '沒有人即時監察你的位置。\n遇上緊急情況，請務必致電 999。',
-        '没有人实时监看你的位置。\n遇到紧急情况，请务必拨打 999。',
+        '没有人实时查看你的位置。\n遇到紧急情况，请务必拨打 999。',
     ],
     'retention.title': [
         'Keep my route for 7 days if I don’t stop tracking',
@@ -161,7 +161,7 @@ export const tracking = defineTranslations({
         '如已安全返回請停止追蹤，否則請更改時間',
         '如已安全返回请停止追踪，否则请更改时间',
     ],
-    'return.add': ['Add', '加入', '添加'],
+    'return.add': ['Add', '新增', '添加'],
     'return.explanation': [
         'Your phone reminds you at this time. Nobody else is alerted, so tell someone your plan too.',
         '手機會在此時提醒你，但不會通知其他人，請同時把行程告訴親友。',
@@ -175,7 +175,7 @@ export const tracking = defineTranslations({
     ],
     'return.preset': ['In {{duration}}', '{{duration}}後', '{{duration}}后'],
     'return.earlier': ['15 minutes earlier', '提早 15 分鐘', '提前 15 分钟'],
-    'return.later': ['15 minutes later', '延遲 15 分鐘', '推迟 15 分钟'],
+    'return.later': ['15 minutes later', '延後 15 分鐘', '推迟 15 分钟'],
     'return.set': ['Set return time', '設定返回時間', '设置返回时间'],
     'return.remove': ['No return time', '不設返回時間', '不设返回时间'],
     'ready.title': ['Your phone is ready', '你的手機已準備就緒', '你的手机已准备就绪'],
@@ -249,7 +249,7 @@ export const tracking = defineTranslations({
     'stop.title': ['Stop hiker tracking?', '停止遠足追蹤？', '停止徒步追踪？'],
     'stop.message': [
         'Your number and route will be deleted, and rescuers won’t be able to find you by your number. Stop only when you are safe.',
-        '你的電話號碼及路線會被刪除，救援人員將無法憑號碼找到你。請在安全後才停止。',
+        '你的手機號碼及路線會被刪除，救援人員將無法憑號碼找到你。請在安全後才停止。',
         '你的手机号码和路线会被删除，救援人员将无法凭号码找到你。请在安全后再停止。',
     ],
     'stop.confirm': ['Stop and delete', '停止並刪除', '停止并删除'],
@@ -257,12 +257,12 @@ export const tracking = defineTranslations({
     'stopped.title': ['Tracking stopped', '追蹤已停止', '追踪已停止'],
     'stopped.deleted': [
         'Your number and route have been deleted.',
-        '你的電話號碼及路線已刪除。',
+        '你的手機號碼及路線已刪除。',
         '你的手机号码和路线已删除。',
     ],
     'stopped.pending': [
         'Your number and route are gone from this phone. Open Waypost once you’re online to delete them from the server.',
-        '電話號碼及路線已從手機刪除，恢復連線後請開啟同路，便會從伺服器刪除。',
+        '手機號碼及路線已從手機刪除，恢復連線後請開啟同路，便會從伺服器刪除。',
         '手机号码和路线已从手机删除，联网后请打开同路，便会从服务器删除。',
     ],
     'expired.title': ['Tracking expired', '追蹤已到期', '追踪已到期'],

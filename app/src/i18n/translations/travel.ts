@@ -20,7 +20,7 @@ export const travel = defineTranslations({
         '在地圖開啟{{name}}',
         '在地图中打开{{name}}',
     ],
-    'consulates.noPhone': ['No direct number listed', '未有直線電話', '暂无直线电话'],
+    'consulates.noPhone': ['No direct number listed', '未有直線電話', '暂无直拨电话'],
     'consulates.noMatchTitle': ['No mission found', '找不到使領館', '找不到使领馆'],
     'consulates.noMatchMessage': [
         'Try the country’s name. The hotlines above help anywhere in the world.',

@@ -2,7 +2,7 @@ import { defineTranslations } from '../defineTranslations';
 
 export const weather = defineTranslations({
     title: ['Weather', '天氣', '天气'],
-    openHint: ['Opens the warnings and the forecast', '開啟天氣警告及預報', '开启天气警告及预报'],
+    openHint: ['Opens the warnings and the forecast', '開啟天氣警告及預報', '打开天气警告及预报'],
     loading: ['Loading the weather', '正在載入天氣', '正在加载天气'],
     unavailable: ['Weather is not available', '未能取得天氣', '未能获取天气'],
     unavailableHint: [
@@ -13,23 +13,23 @@ export const weather = defineTranslations({
     locationReason: [
         'With your location, the weather follows the district that you are in.',
         '取得你的位置後，會顯示你所在地區的天氣。',
-        '取得你的位置后，会显示你所在地区的天气。',
+        '获取你的位置后，会显示你所在地区的天气。',
     ],
-    noObservation: ['No current reading', '暫無觀測資料', '暂无观测资料'],
+    noObservation: ['No current reading', '暫無觀測資料', '暂无观测数据'],
     humidity: ['Humidity {{value}}%', '濕度 {{value}}%', '湿度 {{value}}%'],
-    observedAgo: ['Measured {{age}}', '{{age}}錄得', '{{age}}录得'],
-    station: ['Temperature measured at {{name}}', '氣溫於{{name}}錄得', '气温于{{name}}录得'],
+    observedAgo: ['Measured {{age}}', '{{age}}錄得', '{{age}}测得'],
+    station: ['Temperature measured at {{name}}', '氣溫於{{name}}錄得', '气温于{{name}}测得'],
     otherDistrict: [
         '{{requested}} could not be loaded. This is the saved weather for {{shown}}.',
         '未能載入{{requested}}的天氣，現顯示已儲存的{{shown}}天氣。',
-        '未能加载{{requested}}的天气，现显示已储存的{{shown}}天气。',
+        '未能加载{{requested}}的天气，现显示已保存的{{shown}}天气。',
     ],
     credit: ['Source: Hong Kong Observatory', '資料來源：香港天文台', '资料来源：香港天文台'],
     warnings: ['Warnings', '天氣警告', '天气警告'],
     noWarnings: ['No weather warnings in force', '現時沒有天氣警告', '目前没有天气警告'],
-    warningsUnknown: ['Warnings could not be checked', '未能查核天氣警告', '未能查核天气警告'],
+    warningsUnknown: ['Warnings could not be checked', '未能查核天氣警告', '无法获取天气警告'],
     warningsOutdated: ['Warnings may have changed', '天氣警告可能已有變', '天气警告可能已有变'],
-    checkedAgo: ['Last checked {{age}}', '最後查核：{{age}}', '最后查核：{{age}}'],
+    checkedAgo: ['Last checked {{age}}', '最後查核：{{age}}', '上次检查：{{age}}'],
     checkObservatory: [
         'Check with the Observatory before you set out',
         '出發前請查閱天文台消息',
@@ -117,8 +117,8 @@ export const weather = defineTranslations({
     'action.amberRain': ['Keep away from streams', '遠離河道和溪澗', '远离河道和溪涧'],
     'advice.amberRain': [
         'Low-lying places may flood, and the rain may get heavier. Put off hikes and rides.',
-        '低窪地區可能水浸，雨勢或會增強。請押後行山和踏單車。',
-        '低洼地区可能水浸，雨势或会增强。请推迟徒步和骑自行车。',
+        '低窪地區可能水浸，雨勢或會增強。請押後遠足和踏單車。',
+        '低洼地区可能积水，雨势或会增强。请推迟徒步和骑行。',
     ],
     'action.redRain': [
         'Find shelter, put off journeys',
@@ -128,13 +128,13 @@ export const weather = defineTranslations({
     'advice.redRain': [
         'Roads may flood and streams can rise within minutes. Do not walk or drive through floodwater.',
         '道路可能水浸，溪水可在數分鐘內暴漲。不要步行或駕車穿越水浸地方。',
-        '道路可能水浸，溪水可在数分钟内暴涨。不要步行或驾车穿越水浸地方。',
+        '道路可能积水，溪水可在数分钟内暴涨。不要步行或驾车穿越积水路段。',
     ],
     'action.blackRain': ['Stay in a safe place', '留在安全地方', '留在安全地方'],
     'advice.blackRain': [
         'Do not travel until the rain has passed. If water comes in, move to a higher floor or higher ground.',
         '暴雨過去前不要上路。如開始入水，移往較高樓層或高地。',
-        '暴雨过去前不要上路。如开始入水，移往较高楼层或高地。',
+        '暴雨过去前不要上路。如开始进水，转移到较高楼层或高地。',
     ],
     'action.thunderstorm': ['Leave high ground and the water', '離開高地和水面', '离开高地和水面'],
     'advice.thunderstorm': [
@@ -156,7 +156,7 @@ export const weather = defineTranslations({
     'advice.flooding': [
         'Keep away from rivers and channels. If your home may flood, move to higher ground early.',
         '遠離河道和排水道。如住所可能水浸，及早移往高地。',
-        '远离河道和排水道。如住所可能水浸，及早移往高地。',
+        '远离河道和排水道。如住所可能被淹，及早转移到高处。',
     ],
     'action.hot': [
         'Carry extra water, rest in shade',
@@ -165,14 +165,14 @@ export const weather = defineTranslations({
     ],
     'advice.hot': [
         'Put off long or exposed hikes and rides. If someone is confused or collapses, cool them and call 999.',
-        '押後長途或沒有遮蔭的行山和單車行程。如有人神志不清或暈倒，立即為他降溫並致電 999。',
-        '推迟长途或没有遮荫的徒步和自行车行程。如有人神志不清或晕倒，立即为他降温并拨打 999。',
+        '押後長途或沒有遮蔭的遠足和單車行程。如有人神志不清或暈倒，立即為他降溫並致電 999。',
+        '推迟长途或没有遮阴的徒步和骑行。如有人神志不清或晕倒，立即为他降温并拨打 999。',
     ],
     'action.cold': ['Dress warmly, stay dry', '穿着保暖衣物，保持乾爽', '穿着保暖衣物，保持干爽'],
     'advice.cold': [
         'Hills are colder and windier than town. Check on older people who live alone.',
         '山上比市區更冷、更大風。請關顧獨居長者。',
-        '山上比市区更冷、更大风。请关心独居长者。',
+        '山上比市区更冷，风也更大。请关心独居长者。',
     ],
     'action.frost': [
         'Avoid high ground, which may be icy',
@@ -184,11 +184,7 @@ export const weather = defineTranslations({
         '不要上山觀霜。山路和山徑可能濕滑得無法下山。',
         '不要上山观霜。山路和山径可能湿滑得无法下山。',
     ],
-    'action.fire': [
-        'Light no fires in the countryside',
-        '切勿在郊外留下火種',
-        '切勿在郊外留下火种',
-    ],
+    'action.fire': ['Light no fires in the countryside', '切勿在郊外生火', '切勿在郊外生火'],
     'advice.fire': [
         'Hill fires spread quickly in dry weather. If you see smoke, turn back and call 999.',
         '天氣乾燥，山火會迅速蔓延。如看見煙，立即折返並致電 999。',
