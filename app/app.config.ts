@@ -1,16 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { APP_ID, EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE, NODE_ENV } =
-    process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const applicationId = process.env.APP_ID || 'hk.waypost.app';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 // Expo sets NODE_ENV to "production" when it bundles a release.
-if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
     throw new Error(
-        `EXPO_PUBLIC_API_URL must start with https:// in a release build, received "${EXPO_PUBLIC_API_URL ?? ''}"`,
+        `EXPO_PUBLIC_API_URL must start with https:// in a release build, received "${apiUrl}"`,
     );
 }
 
-const applicationId = APP_ID || 'hk.waypost.app';
 const TEAL = '#264653';
 
 const FONT_DEFINITIONS = [
@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     userInterfaceStyle: 'automatic',
     icon: './assets/brand/icon.png',
     locales: { 'zh-Hant': './locales/zh-Hant.json', 'zh-Hans': './locales/zh-Hans.json' },
-    extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+    extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
     ios: {
         bundleIdentifier: applicationId,
         entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
     },
     android: {
         package: applicationId,
-        googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
         // A backup would keep the tracking session and its positions after they are deleted.
         allowBackup: false,
         adaptiveIcon: {
@@ -120,7 +120,7 @@ const config: ExpoConfig = {
                 dark: { backgroundColor: '#0D1516' },
             },
         ],
-        ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY || undefined }],
+        ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     ],
 };
 

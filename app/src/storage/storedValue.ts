@@ -33,9 +33,12 @@ export class StoredValue<Value> {
         return schema.safeParse(data).data ?? null;
     }
 
-    async write(data: Value): Promise<void> {
+    /** Resolves the length of the stored text, which approximates its size in bytes. */
+    async write(data: Value): Promise<number> {
         const version = (this.format.migrations?.length ?? 0) + 1;
-        await this.storage.setItem(this.format.key, JSON.stringify({ version, data }));
+        const text = JSON.stringify({ version, data });
+        await this.storage.setItem(this.format.key, text);
+        return text.length;
     }
 
     async remove(): Promise<void> {

@@ -64,14 +64,20 @@ export interface CollectionResponse<Name extends CollectionName> {
     items: ItemOf<Name>[];
 }
 
+/** `fieldSchemas` replaces the schemas of the item's fields that have the same names. */
 export function createCollectionResponseSchema<Name extends CollectionName>(
     name: Name,
+    fieldSchemas: Record<string, z.ZodType> = {},
 ): z.ZodType<CollectionResponse<Name>> {
+    const fields = Object.entries(COLLECTIONS[name].schema.shape).map(([key, schema]) => [
+        key,
+        fieldSchemas[key] ?? schema,
+    ]);
     const responseSchema: z.ZodType = z.object({
         updatedAt: dateTimeSchema,
         attribution: z.string().optional(),
         isSample: z.boolean().optional(),
-        items: z.array(createServedSchema(COLLECTIONS[name].schema)),
+        items: z.array(createServedSchema(z.object(Object.fromEntries(fields)))),
     });
     return responseSchema as z.ZodType<CollectionResponse<Name>>;
 }

@@ -193,22 +193,19 @@ export class CachedResource<Data> {
 
     private async replaceData(data: Data, path: string, etag: string | null): Promise<void> {
         const previousMetadata = this.metadata;
-        const sizeBytes = new TextEncoder().encode(JSON.stringify(data)).length;
         const metadata = {
             path,
             etag,
             fetchedAtMs: this.dependencies.clock.getTimeMs(),
-            sizeBytes,
         };
         this.cachedData = data;
-        this.metadata = metadata;
         try {
             if (previousMetadata) {
                 // A kill between the next two writes must not pair the new data with the old ETag.
                 await this.storedMetadata.write({ ...previousMetadata, etag: null });
             }
-            await this.storedData.write(data);
-            await this.storedMetadata.write(metadata);
+            this.metadata = { ...metadata, sizeBytes: await this.storedData.write(data) };
+            await this.storedMetadata.write(this.metadata);
         } catch {
             // On a full disk, the data lasts for this launch and the next refresh stores it again.
             this.metadata = null;

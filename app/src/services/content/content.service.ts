@@ -10,6 +10,7 @@ import {
 } from '@waypost/common';
 import { BUNDLED_CONTENT } from '@waypost/content';
 
+import { GEOMETRY_FIELD_SCHEMAS } from '../../domain/geometrySchemas';
 import { ObservableValue } from '../../domain/observableValue';
 import { MINUTE_MS } from '../../domain/time';
 import type { Gateways } from '../../gateways/gateways';
@@ -132,7 +133,7 @@ export class ContentService {
         const getLanguage = (): Language => this.dependencies.settings.state.get().language;
         const resource = this.createResource({
             name,
-            schema: createCollectionResponseSchema(name),
+            schema: createCollectionResponseSchema(name, GEOMETRY_FIELD_SCHEMAS),
             isLarge: LARGE_COLLECTIONS.includes(name),
             timeoutMs: name === 'terrain' ? TERRAIN_TIMEOUT_MS : undefined,
             getPath: () => `/${name}?lang=${getLanguage()}`,
