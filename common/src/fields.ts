@@ -12,7 +12,8 @@ export const dialNumberSchema = z
     .regex(/^\+?\d{2,15}$/, 'must be digits with an optional leading +');
 
 /** A GeoJSON position: `[lng, lat]` or `[lng, lat, elevationM]`. */
-export const positionSchema = z.tuple([longitudeSchema, latitudeSchema], z.number());
+// `z.tuple(items, rest)` detects `rest` through `Symbol.hasInstance`, which Hermes ignores.
+export const positionSchema = z.tuple([longitudeSchema, latitudeSchema]).rest(z.number());
 export type Position = z.infer<typeof positionSchema>;
 
 const lineSchema = z.array(positionSchema).min(2);

@@ -102,3 +102,9 @@ it('reports a denial that cannot be asked again as blocked', async () => {
 
     expect(await gateway.getPermission()).toBe('blocked');
 });
+
+it('reports a fresh Android 13 install as undetermined', async () => {
+    module.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true } as never);
+
+    expect(await gateway.getPermission()).toBe('undetermined');
+});

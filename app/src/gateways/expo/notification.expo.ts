@@ -74,8 +74,10 @@ export class ExpoNotificationGateway implements NotificationGateway {
         );
     }
 
+    /** Android 13 and later report `denied` before the first request, and can still ask. */
     async getPermission(): Promise<PermissionStatus> {
-        return convertPermission(await Notifications.getPermissionsAsync());
+        const status = convertPermission(await Notifications.getPermissionsAsync());
+        return status === 'denied' ? 'undetermined' : status;
     }
 
     async requestPermission(): Promise<PermissionStatus> {

@@ -39,13 +39,13 @@ export class PushService {
     async initialize(): Promise<void> {
         const { alerts, lifecycle, network, push, settings } = this.dependencies;
         push.onMessage(() => void alerts.refresh());
-        settings.onLanguageChange(() => void this.configureChannels());
+        settings.onLanguageChange(() => this.configureChannels().catch(console.error));
         // Settings are applied again on each foreground change, so this covers foreground entry.
-        settings.state.subscribe(() => void this.synchronize());
-        network.onReconnect(() => void this.synchronize());
+        settings.state.subscribe(() => this.synchronize().catch(console.error));
+        network.onReconnect(() => this.synchronize().catch(console.error));
         await this.configureChannels();
         if (lifecycle.isInForeground()) {
-            void this.synchronize();
+            this.synchronize().catch(console.error);
         }
     }
 
