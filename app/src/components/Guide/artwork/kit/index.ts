@@ -1,0 +1,5 @@
+export * from './buildings';
+export * from './figures';
+export * from './landscape';
+export * from './shapes';
+export * from './tableware';
