@@ -142,6 +142,12 @@ describe('traffic news', () => {
         expect(await listActiveIds()).toEqual(['traffic-1002']);
     });
 
+    it('ends the last message when the document lists none', async () => {
+        await feeds.poll('traffic', createTrafficNews([]));
+
+        expect(await listActiveIds()).toEqual([]);
+    });
+
     it('ignores a new ReferenceDate', async () => {
         const message = createTrafficMessage({ ReferenceDate: ' 2027/1/11 下午 01:15:11' });
 

@@ -36,6 +36,8 @@ describe('parseTrafficNews', () => {
         ['a truncated document', createTrafficNews().replace('</body>', '<message><msgID>2')],
         ['a document without its end tag', createTrafficNews().replace('</body>', '')],
         ['an error page', '<html><body>Service unavailable</body></html>'],
+        ['an empty page', '<html><body/></html>'],
+        ['a body of text', '<body>Service unavailable</body>'],
         ['a message without an id', createTrafficNews([createTrafficMessage({ msgID: '' })])],
     ])('rejects %s', (_description, text) => {
         expect(() => parseTrafficNews(text)).toThrow(FeedFormatError);

@@ -69,8 +69,11 @@ function createAlert(message: Element, index: number): FeedAlert {
 
 /** Parses the Transport Department's special traffic news. A message is in force while listed. */
 export function parseTrafficNews(text: string): FeedAlert[] {
-    const messages = [...parseXml(text).getElementsByTagName('message')];
-    if (messages.length === 0) {
+    const root = parseXml(text).documentElement;
+    const messages = [...(root?.getElementsByTagName('message') ?? [])];
+    // An empty body element means no news. Anything else without a message is an error page.
+    const isEmptyList = root?.localName === 'body' && root.textContent?.trim() === '';
+    if (messages.length === 0 && !isEmptyList) {
         throw new FeedFormatError('document has no message element');
     }
     return messages.map(createAlert);
