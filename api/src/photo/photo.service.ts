@@ -9,6 +9,9 @@ import { AuditService, type Actor } from '../audit/audit.service';
 import { Clock } from '../gateway/clock';
 import { PhotoEntity } from './interfaces/photo.entity';
 
+/** Leaves time to save the form for which a photo was uploaded. */
+export const UNUSED_PHOTO_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
 const MAX_INPUT_PIXEL_COUNT = 100_000_000;
 const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 82;
@@ -63,5 +66,15 @@ export class PhotoService {
             throw new NotFoundException(`No photo has the id "${id}"`);
         }
         return photo.jpeg;
+    }
+
+    async purgeUnusedPhotos(): Promise<void> {
+        await this.dataSource.query(
+            `DELETE FROM photo WHERE uploaded_at < $1 AND id NOT IN (
+                SELECT (regexp_matches(item::text, '/photos/([0-9a-f]+)', 'g'))[1]
+                FROM content_item WHERE NOT is_removed
+            )`,
+            [new Date(this.clock.getNow().getTime() - UNUSED_PHOTO_RETENTION_MS)],
+        );
     }
 }

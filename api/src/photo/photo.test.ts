@@ -2,6 +2,7 @@ import { EDITING_PATHS, MAX_PHOTO_BYTES } from '@waypost/common';
 import sharp from 'sharp';
 
 import { setUpTestApi } from '../../../test/support/testApi';
+import { PhotoService, UNUSED_PHOTO_RETENTION_MS } from './photo.service';
 
 const api = setUpTestApi();
 let editor;
@@ -64,4 +65,53 @@ it('refuses a file over the size limit', async () => {
 
 it('answers 404 for an unknown photo', async () => {
     await api.request().get('/photos/0123.jpg').expect(404);
+});
+
+describe('purge', () => {
+    async function uploadImage(width) {
+        return (await uploadPhoto(await createImage(width).png().toBuffer())).body.photoUrl;
+    }
+
+    async function setDistrictPhoto(photoUrl) {
+        const { body } = await editor.get(EDITING_PATHS.getItemsPath('featured-districts'));
+        const { item, version } = body.items[0];
+        await editor
+            .put(EDITING_PATHS.getItemPath('featured-districts', item.id))
+            .send({ item: { ...item, photoUrl }, version })
+            .expect(200);
+    }
+
+    function purgeAfter(durationMs) {
+        api.clock.advance(durationMs);
+        return api.application.get(PhotoService).purgeUnusedPhotos();
+    }
+
+    afterEach(() => api.clock.setTime(Date.now()));
+
+    it('deletes a replaced photo', async () => {
+        const photoUrl = await uploadImage(11);
+        await setDistrictPhoto(photoUrl);
+        await setDistrictPhoto(await uploadImage(12));
+
+        await purgeAfter(UNUSED_PHOTO_RETENTION_MS + 1000);
+
+        await api.request().get(photoUrl).expect(404);
+    });
+
+    it('keeps a photo that an item uses', async () => {
+        const photoUrl = await uploadImage(13);
+        await setDistrictPhoto(photoUrl);
+
+        await purgeAfter(UNUSED_PHOTO_RETENTION_MS + 1000);
+
+        await api.request().get(photoUrl).expect(200);
+    });
+
+    it('keeps a recent upload whose form is not saved yet', async () => {
+        const photoUrl = await uploadImage(14);
+
+        await purgeAfter(UNUSED_PHOTO_RETENTION_MS - 60_000);
+
+        await api.request().get(photoUrl).expect(200);
+    });
 });
