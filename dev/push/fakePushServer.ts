@@ -56,6 +56,15 @@ export class FakePushServer {
         this.sessions.forEach((session) => session.destroy());
     }
 
+    /** Sends GOAWAY, as both services do before maintenance. Open streams can finish. */
+    drainConnections(): void {
+        this.sessions.forEach((session) => session.close());
+    }
+
+    setStreamLimit(maxConcurrentStreams = MAX_CONCURRENT_STREAMS): void {
+        this.server.updateSettings({ maxConcurrentStreams });
+    }
+
     async stop(): Promise<void> {
         this.closeConnections();
         await once(this.server.close(), 'close');

@@ -10,6 +10,8 @@ export interface Http2Response {
 /** FCM allows 100 concurrent streams on a connection; this many carry one batch at once. */
 const CONNECTION_COUNT = 5;
 const TIMEOUT_MS = 10_000;
+/** Firewalls drop idle connections silently, and the next alert would wait for `TIMEOUT_MS`. */
+const KEEP_ALIVE_DELAY_MS = 60_000;
 
 interface Connection {
     session: ClientHttp2Session;
@@ -69,6 +71,9 @@ export class Http2Client {
             return current;
         }
         const session = connect(this.origin);
+        session.once('connect', (_session, socket) =>
+            socket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS),
+        );
         const ready = once(session, 'remoteSettings', { signal: AbortSignal.timeout(TIMEOUT_MS) });
         ready.catch(() => session.destroy());
         // The session's streams receive the same error and report it to their callers.

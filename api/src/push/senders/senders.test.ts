@@ -35,6 +35,7 @@ let reply: PushReply;
 beforeAll(() => Promise.all([server.start(), sandboxServer.start()]));
 beforeEach(() => {
     senders = createLocalSenders(server.origin, sandboxServer.origin);
+    server.setStreamLimit();
     requests = [];
     reply = { status: 200 };
     server.handleRequest = (request) => {
@@ -47,6 +48,11 @@ afterAll(() => Promise.all([server.stop(), sandboxServer.stop()]));
 
 function send(platform: PushPlatform, message = MESSAGE, target = TARGET) {
     return senders.byPlatform[platform]?.send(target, message);
+}
+
+async function sendBatch(platform: PushPlatform, count: number) {
+    const results = await Promise.all(Array.from({ length: count }, () => send(platform)));
+    return results.filter((result) => result?.status === 'sent').length;
 }
 
 describe('ApnsSender', () => {
@@ -88,6 +94,22 @@ describe('ApnsSender', () => {
             header: { alg: 'ES256', kid: 'KEY1234567' },
             payload: { iss: 'TEAM123456', iat: expect.any(Number) },
         });
+    });
+
+    it('renews the provider token before it is an hour old', async () => {
+        await send('ios');
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 59 * 60_000);
+
+        await send('ios');
+
+        clock.mockRestore();
+        expect(requests[1]?.headers.authorization).not.toBe(requests[0]?.headers.authorization);
+    });
+
+    it('queues requests while a new connection allows one stream', async () => {
+        server.setStreamLimit(1);
+
+        expect(await sendBatch('ios', 50)).toBe(50);
     });
 
     it("sends a development build's token to the sandbox", async () => {
@@ -154,6 +176,17 @@ describe.each(['ios', 'android'] as const)('%s', (platform) => {
         const message = { ...MESSAGE, ...createNotificationText(draft, 'en'), data };
 
         expect(await send(platform, message)).toEqual({ status: 'sent' });
+    });
+
+    it('finishes the open request after GOAWAY, then reconnects', async () => {
+        server.handleRequest = () => {
+            server.drainConnections();
+            return reply;
+        };
+        const firstResult = await send(platform);
+        server.handleRequest = () => reply;
+
+        expect([firstResult, await sendBatch(platform, 10)]).toEqual([{ status: 'sent' }, 10]);
     });
 
     it('rejects when the connection closes before the response', async () => {
