@@ -1,6 +1,6 @@
 import { Button, Group, Stack } from '@mantine/core';
 import type { LocalizedText, Path } from '@waypost/common';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { FieldModel, FieldModelOf } from '../../domain/editing/fieldModel';
 import {
@@ -13,7 +13,7 @@ import { LocalizedTextInput } from '../ui';
 import { BooleanInput, EnumInput, EnumListInput, ReferencesInput } from './ChoiceInputs';
 import { FieldGroup } from './FieldGroup';
 import { GeometryInput, PathInput, type TerrainGeometry } from './GeometryInputs';
-import { getWrapperProps, type InputProps } from './inputProps';
+import { getWrapperProps, type FieldInputProps, type InputProps } from './inputProps';
 import { ListInput } from './ListInput';
 import { LocationInput } from './LocationInput';
 import { PhotoInput } from './PhotoInput';
@@ -25,7 +25,7 @@ interface FieldListProps {
     pathPrefix?: string;
     values: FormValues;
     errors: FieldErrors;
-    onChange: (key: string, value: unknown) => void;
+    onChangeAt: FieldInputProps['onChangeAt'];
 }
 
 export function FieldList({
@@ -33,7 +33,7 @@ export function FieldList({
     pathPrefix = '',
     values,
     errors,
-    onChange,
+    onChangeAt,
 }: FieldListProps): ReactElement {
     return (
         <Stack gap="lg">
@@ -44,7 +44,7 @@ export function FieldList({
                     path={pathPrefix + field.key}
                     value={values[field.key]}
                     errors={errors}
-                    onChange={(value) => onChange(field.key, value)}
+                    onChangeAt={onChangeAt}
                 />
             ))}
         </Stack>
@@ -52,7 +52,7 @@ export function FieldList({
 }
 
 function ObjectInput(props: InputProps<FieldModelOf<'object'>, FormValues | null>): ReactElement {
-    const { field, path, value, errors, onChange } = props;
+    const { field, path, value, errors, onChange, onChangeAt } = props;
     const name = field.label.toLowerCase();
     return (
         <FieldGroup label={field.label} hint={field.hint} error={errors[path]}>
@@ -62,7 +62,7 @@ function ObjectInput(props: InputProps<FieldModelOf<'object'>, FormValues | null
                     pathPrefix={`${path}.`}
                     values={value}
                     errors={errors}
-                    onChange={(key, fieldValue) => onChange({ ...value, [key]: fieldValue })}
+                    onChangeAt={onChangeAt}
                 />
             )}
             {!field.isRequired && (
@@ -80,7 +80,7 @@ function ObjectInput(props: InputProps<FieldModelOf<'object'>, FormValues | null
 }
 
 /** The input that suits a field's kind. `createFormValue` guarantees the type of each value. */
-function FieldInput(props: InputProps): ReactElement {
+function InputOfKind(props: InputProps): ReactElement {
     const { field, value, onChange } = props;
     switch (field.kind) {
         case 'text': {
@@ -126,3 +126,18 @@ function FieldInput(props: InputProps): ReactElement {
             return <ScalarInput {...props} />;
     }
 }
+
+/** Memoized, because a long form has hundreds of inputs and a key press changes one. */
+const FieldInput = memo(function FieldInput({
+    label,
+    field,
+    ...props
+}: FieldInputProps): ReactElement {
+    return (
+        <InputOfKind
+            {...props}
+            field={label ? { ...field, label } : field}
+            onChange={(value) => props.onChangeAt(props.path, value)}
+        />
+    );
+});

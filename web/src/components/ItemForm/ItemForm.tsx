@@ -98,7 +98,7 @@ export function ItemForm({ name, openedItem }: ItemFormProps): ReactElement {
                         fields={panelFields}
                         values={values}
                         errors={errors}
-                        onChange={editor.changeField}
+                        onChangeAt={editor.changeField}
                     />
                 </Panel>
             )

@@ -7,11 +7,11 @@ import { formatValue } from '../../domain/editing/formatValue';
 import { createFormValue } from '../../domain/editing/formValues';
 import { confirmAction, Icon } from '../ui';
 import { FieldGroup } from './FieldGroup';
-import type { InputProps } from './inputProps';
+import type { FieldInputProps, InputProps } from './inputProps';
 import classes from './style.module.css';
 
 interface ListInputProps extends InputProps<FieldModelOf<'list'>, unknown[]> {
-    EntryInput: ComponentType<InputProps>;
+    EntryInput: ComponentType<FieldInputProps>;
 }
 
 export function ListInput({
@@ -20,6 +20,7 @@ export function ListInput({
     value: entries,
     errors,
     onChange,
+    onChangeAt,
     EntryInput,
 }: ListInputProps): ReactElement {
     const entryName = field.entry.label.toLowerCase();
@@ -47,11 +48,12 @@ export function ListInput({
             {entries.map((entry, index) => (
                 <div key={index} className={classes.entry}>
                     <EntryInput
-                        field={{ ...field.entry, label: `${field.entry.label} ${index + 1}` }}
+                        field={field.entry}
+                        label={`${field.entry.label} ${index + 1}`}
                         path={`${path}.${index}`}
                         value={entry}
                         errors={errors}
-                        onChange={(value) => onChange(entries.with(index, value))}
+                        onChangeAt={onChangeAt}
                     />
                     <div className={classes.entryActions}>
                         <ActionIcon

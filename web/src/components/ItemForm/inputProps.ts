@@ -8,6 +8,13 @@ export interface InputProps<Model extends FieldModel = FieldModel, Value = unkno
     value: Value;
     errors: FieldErrors;
     onChange: (value: unknown) => void;
+    /** Changes any field of the item, such as one inside this field. */
+    onChangeAt: (path: string, value: unknown) => void;
+}
+
+export interface FieldInputProps extends Omit<InputProps, 'onChange'> {
+    /** Replaces the label of `field`. */
+    label?: string;
 }
 
 export interface WrapperProps {

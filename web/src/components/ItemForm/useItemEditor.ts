@@ -5,7 +5,7 @@ import {
     EDITING_PATHS,
     type CollectionName,
 } from '@waypost/common';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { getFieldErrors, hasStatus, requestJson, sendRequest } from '../../api/apiClient';
 import { fetchItem, type VersionedItem } from '../../api/editing.api';
@@ -14,10 +14,14 @@ import {
     createDraft,
     createFormValues,
     isSameDraft,
+    replaceValueAt,
     type FormValues,
 } from '../../domain/editing/formValues';
 import { mergeChanges, type RemoteChange } from '../../domain/editing/mergeChanges';
 import { validateForm, type FieldErrors } from '../../domain/validateForm';
+
+/** A constant, so that inputs do not render again while the form is valid. */
+const NO_ERRORS: FieldErrors = {};
 
 /** `restore` saves an item again that someone else has removed. */
 export type EditAction = 'save' | 'restore' | 'remove';
@@ -34,7 +38,8 @@ export interface ItemEditor {
     /** A failure that belongs to no field. */
     failure: Error | null;
     pendingAction: EditAction | null;
-    changeField: (key: string, value: unknown) => void;
+    /** `path` is dotted, such as `sections.0.heading`. */
+    changeField: (path: string, value: unknown) => void;
     runAction: (action: EditAction) => void;
 }
 
@@ -75,6 +80,7 @@ export function useItemEditor(
         () => listEditableFields(name).filter(({ key }) => isNew || key !== 'id'),
         [name, isNew],
     );
+    const draftSchema = useMemo(() => createDraftSchema(name), [name]);
     const [base, setBase] = useState(openedItem);
     const baseValues = createFormValues(fields, base?.item ?? {});
     const [values, setValues] = useState(baseValues);
@@ -82,7 +88,7 @@ export function useItemEditor(
     const [remoteChanges, setRemoteChanges] = useState<RemoteChange[] | null>(null);
 
     const draft = { id: base?.item.id, ...createDraft(fields, values) };
-    const draftErrors = validateForm(createDraftSchema(name), draft);
+    const draftErrors = validateForm(draftSchema, draft);
 
     function rebaseOnto(latest: VersionedItem): void {
         const remote = createFormValues(fields, latest.item);
@@ -107,22 +113,29 @@ export function useItemEditor(
     });
     const serverErrors = getServerErrors(mutation.error);
     const hasServerErrors = Object.keys(serverErrors).length > 0;
+    const errors = { ...serverErrors, ...(isValidating && draftErrors) };
+
+    const resetMutation = mutation.reset;
+    const changeField = useCallback(
+        (path: string, value: unknown) => {
+            setValues((current) => replaceValueAt(current, path, value) as FormValues);
+            if (hasServerErrors) {
+                resetMutation();
+            }
+        },
+        [hasServerErrors, resetMutation],
+    );
 
     return {
         base,
         fields,
         values,
-        errors: { ...serverErrors, ...(isValidating && draftErrors) },
+        errors: Object.keys(errors).length > 0 ? errors : NO_ERRORS,
         isDirty: !isSameDraft(fields, baseValues, values),
         remoteChanges,
         failure: hasServerErrors ? null : mutation.error,
         pendingAction: mutation.isPending ? mutation.variables : null,
-        changeField: (key, value) => {
-            setValues((current) => ({ ...current, [key]: value }));
-            if (hasServerErrors) {
-                mutation.reset();
-            }
-        },
+        changeField,
         runAction: (action) => {
             setIsValidating(action !== 'remove');
             if (action === 'remove' || Object.keys(draftErrors).length === 0) {

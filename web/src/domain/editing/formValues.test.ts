@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, latitudeSchema, longitudeSchema, text } from '@waypos
 import { z } from 'zod';
 
 import { describeShape, listEditableFields, type FieldModel } from './fieldModel';
-import { createDraft, createFormValues, isSameDraft } from './formValues';
+import { createDraft, createFormValues, isSameDraft, replaceValueAt } from './formValues';
 
 const fields = describeShape({
     title: text,
@@ -67,4 +67,21 @@ it.each([
 
 it('sees no change in text that was typed and deleted', () => {
     expect(isSameDraft(fields, emptyValues, { ...emptyValues, note: {}, count: '' })).toBe(true);
+});
+
+describe('replaceValueAt', () => {
+    const values = { title: 'Title', sections: [{ points: ['a', 'b'] }, { points: ['c'] }] };
+
+    it('replaces a value inside nested lists', () => {
+        expect(replaceValueAt(values, 'sections.0.points.1', 'x')).toEqual({
+            title: 'Title',
+            sections: [{ points: ['a', 'x'] }, { points: ['c'] }],
+        });
+    });
+
+    it('keeps the identity of the other branches', () => {
+        const changed = replaceValueAt(values, 'sections.0.points.1', 'x') as typeof values;
+
+        expect(changed.sections[1]).toBe(values.sections[1]);
+    });
 });

@@ -121,3 +121,14 @@ export function isSameDraft(fields: FieldModel[], first: FormValues, second: For
         JSON.stringify(createDraft(fields, first)) === JSON.stringify(createDraft(fields, second))
     );
 }
+
+/** Copies `parent` with `value` at the dotted `path`. Every other branch keeps its identity. */
+export function replaceValueAt(parent: unknown, path: string, value: unknown): unknown {
+    const [key = '', ...childKeys] = path.split('.');
+    const child = (parent as FormValues)[key];
+    const newChild =
+        childKeys.length > 0 ? replaceValueAt(child, childKeys.join('.'), value) : value;
+    return Array.isArray(parent)
+        ? parent.with(Number(key), newChild)
+        : { ...(parent as FormValues), [key]: newChild };
+}
