@@ -8,6 +8,7 @@ import { DatabaseModule } from './database/database.module';
 import { FEED_GATEWAYS } from './feed/feed.gateways';
 import { Clock } from './gateway/clock';
 import { TotpVerifier } from './gateway/totpVerifier';
+import { UploadParser } from './import/uploadParser';
 import { JobService } from './job/job.service';
 import { PUSH_GATEWAYS } from './push/push.gateways';
 
@@ -21,6 +22,7 @@ export class CoreModule {
             JobService,
             Clock,
             TotpVerifier,
+            UploadParser,
             ...FEED_GATEWAYS,
             ...PUSH_GATEWAYS,
             // Nest keeps the last provider of a token.

@@ -3,6 +3,8 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { createApplication, startListening } from '@waypost/api/createApplication';
 import { Clock } from '@waypost/api/gateway/clock';
 import { TotpVerifier } from '@waypost/api/gateway/totpVerifier';
+import { parseImportFiles } from '@waypost/api/import/parseImportFiles';
+import { UploadParser } from '@waypost/api/import/uploadParser';
 import type { StaffRole } from '@waypost/common';
 import supertest from 'supertest';
 import { DataSource } from 'typeorm';
@@ -30,6 +32,11 @@ export class FakeApiClock extends Clock {
         this.setTime(this.getNow().getTime() + durationMs);
     }
 }
+
+/** A worker thread loads compiled files only, and Jest runs the sources. */
+const inlineUploadParser: UploadParser = {
+    parseFiles: async ({ name, files, options }) => parseImportFiles(name, files, options),
+};
 
 export interface TestApiOptions {
     environment?: Record<string, string | undefined>;
@@ -70,6 +77,7 @@ export class TestApi {
             gatewayOverrides: [
                 { provide: Clock, useValue: this.clock },
                 { provide: TotpVerifier, useValue: new FakeTotpVerifier() },
+                { provide: UploadParser, useValue: inlineUploadParser },
                 ...(options.gatewayOverrides ?? []),
             ],
             logStream: { write: (line) => this.captureLogLine(line) },

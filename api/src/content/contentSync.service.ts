@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { COLLECTION_NAMES, type CollectionName } from '@waypost/common';
 import { BUNDLED_CONTENT } from '@waypost/content';
@@ -7,6 +9,7 @@ import { completeItem, type ItemDraft } from './completeItem';
 import { ContentRepository } from './content.repository';
 import type { ContentCollectionEntity } from './interfaces/contentCollection.entity';
 import type { ItemRow } from './interfaces/contentItem.entity';
+import type { ContentItem } from './itemText';
 import { planSync, type SyncOptions, type SyncPlan } from './planSync';
 
 export interface SyncRequest extends SyncOptions {
@@ -14,8 +17,8 @@ export interface SyncRequest extends SyncOptions {
     drafts: ItemDraft[];
     /** The credit that comes with `drafts`. */
     attribution?: string;
-    /** The credit for a collection that has none, when `drafts` become its whole content. */
-    defaultAttribution?: string;
+    /** The credit of the public data set that `drafts` match; used if no other applies. */
+    sourceAttribution?: string;
 }
 
 export interface PreparedSync extends SyncPlan {
@@ -28,22 +31,24 @@ export interface PreparedSync extends SyncPlan {
 function selectAttribution(
     collection: ContentCollectionEntity,
     rows: ItemRow[],
+    rowsToWrite: ItemRow[],
     request: SyncRequest,
 ): string | null {
     if (collection.isAttributionEdited && !request.shouldOverwriteEdits) {
         return collection.attribution;
     }
-    const sources = rows.filter((row) => !row.isRemoved).map((row) => row.source);
-    if (request.source !== 'import' && sources.includes('import')) {
+    const loadedRows = rows.filter((row) => !row.isRemoved && row.source !== 'editor');
+    if (request.source !== 'import' && loadedRows.some((row) => row.source === 'import')) {
         return collection.attribution;
     }
-    if (request.mode === 'merge') {
-        const defaultAttribution = sources.length === 0 ? request.defaultAttribution : null;
-        return request.attribution ?? collection.attribution ?? defaultAttribution ?? null;
-    }
-    const isSampleSwitch = sources.includes('sample') !== (request.source === 'sample');
-    const storedAttribution = isSampleSwitch ? null : collection.attribution;
-    return request.attribution ?? storedAttribution ?? request.defaultAttribution ?? null;
+    // The stored credit lasts as long as one of the items that it came with.
+    const writtenRows = new Map(rowsToWrite.map((row) => [row.item.id, row]));
+    const hasCreditedItem = loadedRows.some((row) => {
+        const nextRow = writtenRows.get(row.item.id) ?? row;
+        return !nextRow.isRemoved && (nextRow.source === 'sample') === (row.source === 'sample');
+    });
+    const storedAttribution = hasCreditedItem ? collection.attribution : null;
+    return request.attribution ?? storedAttribution ?? request.sourceAttribution ?? null;
 }
 
 /** Brings a collection in line with a list of items, without undoing what editors changed. */
@@ -84,11 +89,16 @@ export class ContentSyncService implements OnApplicationBootstrap {
         const storedRows = await this.repository.listRows(manager, name, {});
         const waymarks = await this.repository.loadWaymarks(manager, name);
         const storedItems = new Map(storedRows.map((row) => [row.id, row.item]));
-        const items = drafts.map((draft) =>
-            completeItem(name, draft, storedItems.get(draft.id), waymarks),
-        );
+        const items: ContentItem[] = [];
+        for (const draft of drafts) {
+            items.push(completeItem(name, draft, storedItems.get(draft.id), waymarks));
+            if (draft.path) {
+                // Measuring many lines at once would hold up the process's other requests.
+                await setImmediate();
+            }
+        }
         const { summary, rowsToWrite } = planSync(storedRows, items, request);
-        const attribution = selectAttribution(collection, storedRows, request);
+        const attribution = selectAttribution(collection, storedRows, rowsToWrite, request);
         const isAttributionChanged = attribution !== collection.attribution;
         return { name, storedRows, summary, rowsToWrite, attribution, isAttributionChanged };
     }

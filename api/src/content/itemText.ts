@@ -1,4 +1,4 @@
-import { isLocalizedText, localizeText } from '@waypost/common';
+import { findTitleText, localizeText } from '@waypost/common';
 
 import { fillSimplifiedChinese } from './simplifiedChinese';
 
@@ -8,12 +8,10 @@ export interface ContentItem {
     [field: string]: unknown;
 }
 
-/** In order of preference. */
-const LABEL_FIELDS = ['name', 'title', 'sourceText', 'country', 'category'];
 const MAX_LABEL_LENGTH = 120;
 
 export function findItemLabel(item: Record<string, unknown>): string | undefined {
-    const labelText = LABEL_FIELDS.map((field) => item[field]).find(isLocalizedText);
+    const labelText = findTitleText(item);
     return labelText && localizeText(labelText, 'en').slice(0, MAX_LABEL_LENGTH);
 }
 

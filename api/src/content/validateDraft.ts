@@ -8,6 +8,8 @@ import {
 } from '@waypost/common';
 import type { z } from 'zod';
 
+import { describeSchemaIssue } from './describeSchemaIssue';
+
 /** Hong Kong with a margin for the surrounding terrain. */
 const LOCAL_BOUNDS = { south: 21.5, north: 23.2, west: 113, east: 115.2 };
 const WORLDWIDE_COLLECTIONS: readonly CollectionName[] = ['consulates'];
@@ -112,7 +114,7 @@ export function validateDraft(
     if (locationIssues.length > 0) {
         return { issues: locationIssues };
     }
-    const { data, error } = getDraftSchema(name).safeParse(input);
+    const { data, error } = getDraftSchema(name).safeParse(input, { error: describeSchemaIssue });
     if (error) {
         return { issues: error.issues.map(({ path, message }) => ({ fieldPath: path, message })) };
     }

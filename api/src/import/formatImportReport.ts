@@ -18,6 +18,7 @@ function formatPreview(preview: ImportPreview): string[] {
                 `  kept ${id} as ${action} by ${editedBy}: ${label}`,
         ),
         ...(ignoredColumns.length > 0 ? [`  ignored columns: ${ignoredColumns.join(', ')}`] : []),
+        `  credit: ${preview.attribution ?? `none; state one in ${collection}/attribution.txt`}`,
     ];
 }
 

@@ -20,15 +20,15 @@ import {
 } from '../content/contentSync.service';
 import type { ItemRow } from '../content/interfaces/contentItem.entity';
 import type { ContentItem } from '../content/itemText';
-import { COLLECTION_ADAPTERS } from './adapters/collectionAdapters';
 import { createImportError, ImportError } from './importError';
-import { parseImportFiles, type ParsedImport, type ParsedItem } from './parseImportFiles';
+import type { ParsedImport, ParsedItem } from './parseImportFiles';
 import type { ImportFile } from './readers/readRecords';
+import { UploadParser } from './uploadParser';
 
 /** Within this distance, two coordinates are the same city. */
 const SAME_CITY_RADIUS_M = 50_000;
 
-export type ImportOptions = Omit<SyncRequest, 'drafts' | 'defaultAttribution'>;
+export type ImportOptions = Omit<SyncRequest, 'drafts' | 'sourceAttribution'>;
 
 export interface PreparedImport {
     sync: PreparedSync;
@@ -67,6 +67,7 @@ export class ImportService {
     constructor(
         private readonly repository: ContentRepository,
         private readonly syncService: ContentSyncService,
+        private readonly uploadParser: UploadParser,
         private readonly auditService: AuditService,
     ) {}
 
@@ -75,7 +76,7 @@ export class ImportService {
         files: ImportFile[],
         query: ImportQuery,
     ): Promise<ImportPreview> {
-        const parsedImport = parseImportFiles(name, files, query);
+        const parsedImport = await this.uploadParser.parseFiles({ name, files, options: query });
         const { preview } = await this.repository.runWrite((manager) =>
             this.prepareUpload(manager, name, parsedImport, query),
         );
@@ -88,7 +89,7 @@ export class ImportService {
         files: ImportFile[],
         query: ImportCommitQuery,
     ): Promise<ImportPreview> {
-        const parsedImport = parseImportFiles(name, files, query);
+        const parsedImport = await this.uploadParser.parseFiles({ name, files, options: query });
         return this.repository.runWrite(async (manager) => {
             const preparedImport = await this.prepareUpload(manager, name, parsedImport, query);
             const { preview } = preparedImport;
@@ -116,13 +117,13 @@ export class ImportService {
 
     async prepareImport(
         manager: EntityManager,
-        { items, ignoredColumns }: ParsedImport,
+        { items, ignoredColumns, sourceAttribution }: ParsedImport,
         options: ImportOptions,
     ): Promise<PreparedImport> {
         const sync = await this.syncService.prepareSync(manager, {
             ...options,
             drafts: items.map(({ draft }) => draft),
-            defaultAttribution: COLLECTION_ADAPTERS[options.name]?.defaultAttribution,
+            sourceAttribution,
         });
         assertNotSwapped(items, sync.storedRows);
         const writes = sync.rowsToWrite.map(({ item, version, isRemoved }) => [

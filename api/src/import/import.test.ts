@@ -240,8 +240,38 @@ describe('directory', () => {
         expect((await getServed('trails')).items).toMatchObject([{ facilities: ['water'] }]);
     });
 
-    it("credits the collection's public source", async () => {
-        expect((await getServed('facilities')).attribution).toContain('Hospital Authority');
+    it("credits the publisher of a file in the publisher's format", async () => {
+        await importDirectory(TRAILS);
+
+        expect((await getServed('trails')).attribution).toContain('Agriculture');
+    });
+
+    it('credits no public source for data from elsewhere', async () => {
+        await importDirectory(AMENITIES);
+
+        expect((await getServed('amenities')).attribution).toBeUndefined();
+    });
+
+    it('keeps the credit through an update of the same items', async () => {
+        await importDirectory({ ...AMENITIES, 'amenities/attribution.txt': 'Survey team' });
+
+        await importDirectory(AMENITIES);
+
+        expect((await getServed('amenities')).attribution).toBe('Survey team');
+    });
+
+    it('drops the credit with the last of its items', async () => {
+        await importDirectory({
+            'facilities/a.csv': createCsv('a b c d e'),
+            'facilities/attribution.txt': 'Survey team',
+        });
+
+        await importDirectory(
+            { 'facilities/a.csv': createCsv('x y') },
+            { isLargeRemovalConfirmed: true },
+        );
+
+        expect((await getServed('facilities')).attribution).toBeUndefined();
     });
 
     it('takes the credit from attribution.txt', async () => {

@@ -12,14 +12,14 @@ export class ImportError extends Error {
     readonly issues: ImportIssue[];
     readonly issueCount: number;
 
-    constructor(issues: ImportIssue[]) {
+    constructor(issues: ImportIssue[], issueCount = issues.length) {
         const reportedIssues = issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
-        const omittedCount = issues.length - reportedIssues.length;
+        const omittedCount = issueCount - reportedIssues.length;
         const lines = reportedIssues.map(({ path, message }) => `${path}: ${message}`);
         super([...lines, ...(omittedCount > 0 ? [`and ${omittedCount} more`] : [])].join('\n'));
         this.name = 'ImportError';
         this.issues = reportedIssues;
-        this.issueCount = issues.length;
+        this.issueCount = issueCount;
     }
 }
 

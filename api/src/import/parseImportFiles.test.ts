@@ -133,3 +133,28 @@ describe('JSON', () => {
         expect(drafts).toEqual(items.map((item) => createDraftSchema(name).parse(item)));
     });
 });
+
+describe('messages', () => {
+    it.each([
+        [
+            'an unknown option',
+            'facilities',
+            CLEAN_CSV.replace('police', 'vet'),
+            'column type: must be one of police, ae, gopc, firstAid, helpStation (value: "vet")',
+        ],
+        [
+            'a fraction',
+            'parking',
+            'spaces,lat,lng\n2.5,22.3,114.2\n',
+            'column spaces: must be a whole number (value: "2.5")',
+        ],
+        [
+            'a number that is too small',
+            'helplines',
+            'name,phone,channel,group,rank\nA,999,call,crime,0\n',
+            'column rank: must be 1 or more (value: "0")',
+        ],
+    ])('explains %s', (_cause, collection, text, expectedMessage) => {
+        expect(() => parseDrafts(collection, 'a.csv', text)).toThrow(expectedMessage);
+    });
+});

@@ -8,6 +8,7 @@ import { validateDraft } from '../content/validateDraft';
 import type { AdapterOptions } from './adapters/collectionAdapter';
 import { COLLECTION_ADAPTERS } from './adapters/collectionAdapters';
 import { createImportError, ImportError, quoteValue, type ImportIssue } from './importError';
+import { PUBLIC_SOURCES } from './publicSources';
 import { readRecords, type ImportFile } from './readers/readRecords';
 import { RecordMapper, type ItemInput } from './recordMapper';
 import type { SourceRecord } from './sourceRecord';
@@ -25,6 +26,8 @@ export interface ParsedItem {
 export interface ParsedImport {
     items: ParsedItem[];
     ignoredColumns: string[];
+    /** The credit of the public data set that the files were recognized as. */
+    sourceAttribution?: string;
 }
 
 export function assertWithinLimits(name: string, fileCount: number, byteCount: number): void {
@@ -105,6 +108,8 @@ export function parseImportFiles(
     const itemsById = new Map<string, ParsedItem>();
     const ignoredColumns = new Set<string>();
     const issues: ImportIssue[] = [];
+    const publicSource = PUBLIC_SOURCES[name];
+    let sourceAttribution: string | undefined;
     const addRecord = (record: SourceRecord): void => {
         for (const draft of convertRecord(name, mapper, record, options)) {
             const duplicate = itemsById.get(draft.id);
@@ -115,6 +120,9 @@ export function parseImportFiles(
                 );
             }
             itemsById.set(draft.id, { draft, location: record.formatLocation() });
+            if (publicSource?.matchesItem(record, draft)) {
+                sourceAttribution = publicSource.attribution;
+            }
         }
         record.listUnreadColumns().forEach((column) => ignoredColumns.add(column));
     };
@@ -128,5 +136,9 @@ export function parseImportFiles(
     if (issues.length > 0) {
         throw new ImportError(issues);
     }
-    return { items: [...itemsById.values()], ignoredColumns: [...ignoredColumns] };
+    return {
+        items: [...itemsById.values()],
+        ignoredColumns: [...ignoredColumns],
+        sourceAttribution,
+    };
 }

@@ -1,4 +1,11 @@
-import { LANGUAGES, text, type CollectionName, type Language } from '@waypost/common';
+import {
+    formatColumnName,
+    LANGUAGES,
+    text,
+    unwrapSchema,
+    type CollectionName,
+    type Language,
+} from '@waypost/common';
 import { z } from 'zod';
 
 import { getDraftSchema, type FieldIssue } from '../content/validateDraft';
@@ -42,14 +49,6 @@ interface FieldMapping {
     translations: { language: Language; names: string[] }[];
 }
 
-function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
-    const isWrapper =
-        schema instanceof z.ZodNullable ||
-        schema instanceof z.ZodOptional ||
-        schema instanceof z.ZodDefault;
-    return isWrapper ? unwrapSchema(schema.unwrap()) : schema;
-}
-
 function createMapping(field: string, wrappedSchema: z.core.$ZodType): FieldMapping {
     const schema = unwrapSchema(wrappedSchema);
     const names = [normalizeName(field), ...(COLUMN_ALIASES[field] ?? [])];
@@ -71,7 +70,7 @@ function listNames({ names, translations }: FieldMapping): string[] {
 }
 
 function formatColumn({ field, schema }: FieldMapping): string {
-    const column = field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    const column = formatColumnName(field);
     return schema === text ? `${column}_en` : column;
 }
 

@@ -8,6 +8,9 @@ const EMPTY_VALUE = /^(|-|–|—|#?n\/a|null)$/i;
 /** Zero-width spaces, and control characters other than tabs and line breaks. */
 const INVISIBLE_CHARACTERS = /[\u200b\ufeff]|(?![\t\n])\p{Cc}/gu;
 
+/** French needs one before high punctuation. Any other comes from a copied web page. */
+const STRAY_NO_BREAK_SPACE = /\u00a0(?![?!:;])/g;
+
 export interface Cell {
     /** The column's name as the file spells it. */
     column: string;
@@ -30,7 +33,7 @@ function cleanValue(value: unknown): unknown {
         .normalize('NFC')
         .replace(/\r\n?/g, '\n')
         .replace(INVISIBLE_CHARACTERS, '')
-        .replace(/\u00a0/g, ' ')
+        .replace(STRAY_NO_BREAK_SPACE, ' ')
         .trim();
     return EMPTY_VALUE.test(text) ? undefined : text;
 }

@@ -2,3 +2,4 @@ export * from './editing.schema';
 export * from './editingPaths';
 export * from './import.schema';
 export * from './itemDraft';
+export * from './itemFields';

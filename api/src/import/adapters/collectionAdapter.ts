@@ -9,8 +9,6 @@ export interface AdapterOptions {
 
 /** What a collection's import does beyond mapping columns to the fields of its schema. */
 export interface CollectionAdapter {
-    /** The credit for the collection's public source, used until another is set. */
-    defaultAttribution?: string;
     cellParsers?: CellParsers;
     /** Runs before validation: derives required fields, or splits a record into several items. */
     adaptInput?(input: ItemInput, record: SourceRecord, options: AdapterOptions): ItemInput[];

@@ -4,10 +4,9 @@ import type { CollectionAdapter } from './collectionAdapter';
 import { consulateAdapter } from './consulate.adapter';
 import { cycleRouteAdapter } from './cycleRoute.adapter';
 import { terrainAdapter } from './terrain.adapter';
-import { AFCD_ATTRIBUTION, trailAdapter } from './trail.adapter';
+import { trailAdapter } from './trail.adapter';
 
 const distancePostAdapter: CollectionAdapter = {
-    defaultAttribution: AFCD_ATTRIBUTION,
     // A GPX waypoint carries the post's number as its name.
     adaptInput: (input, record) => {
         const id = input.id ?? record.findCell(['name'])?.value;
@@ -18,10 +17,7 @@ const distancePostAdapter: CollectionAdapter = {
 export const COLLECTION_ADAPTERS: Partial<Record<CollectionName, CollectionAdapter>> = {
     trails: trailAdapter,
     'cycle-routes': cycleRouteAdapter,
-    parking: { defaultAttribution: 'Transport Department, via DATA.GOV.HK' },
     'distance-posts': distancePostAdapter,
-    amenities: { defaultAttribution: AFCD_ATTRIBUTION },
     terrain: terrainAdapter,
-    facilities: { defaultAttribution: 'Lands Department and Hospital Authority, via DATA.GOV.HK' },
     consulates: consulateAdapter,
 };

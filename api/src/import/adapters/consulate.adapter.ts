@@ -47,7 +47,6 @@ function assertInternationalNumber(phone: string | null, record: SourceRecord): 
 }
 
 export const consulateAdapter: CollectionAdapter = {
-    defaultAttribution: 'Wikidata, CC0; Ministry of Foreign Affairs of China',
     adaptInput: (input, record) => {
         const countryName = getCountryName(String(input.countryCode));
         if (!countryName && !input.country) {

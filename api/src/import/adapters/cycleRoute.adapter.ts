@@ -22,7 +22,6 @@ function findKind(record: SourceRecord, { routeKind }: AdapterOptions): unknown 
 }
 
 export const cycleRouteAdapter: CollectionAdapter = {
-    defaultAttribution: 'Denis Odinokov (hktrails), ODbL',
     adaptInput: (input, record, options) => [
         { ...input, kind: input.kind ?? findKind(record, options) },
     ],

@@ -20,7 +20,6 @@ function compactGeometry(geometry: TerrainGeometry): TerrainGeometry {
 }
 
 export const terrainAdapter: CollectionAdapter = {
-    defaultAttribution: '© OpenStreetMap contributors (ODbL), Lands Department',
     adaptInput: (input, { geometry }) => {
         if (geometry?.type !== 'MultiPolygon' || !Array.isArray(geometry.coordinates)) {
             return [input];

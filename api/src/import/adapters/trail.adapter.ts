@@ -16,9 +16,6 @@ import { compactPath } from './compactGeometry';
 import { formatRouteName } from './formatRouteName';
 import { estimateTrailRegion, TRAIL_REGIONS } from './trailRegions';
 
-export const AFCD_ATTRIBUTION =
-    'Agriculture, Fisheries and Conservation Department, via DATA.GOV.HK';
-
 /** AFCD's names for difficulties 1 to 5. */
 const DIFFICULTY_NAMES = ['Easy', 'Moderate', 'Demanding', 'Difficult', 'Very Difficult'];
 /** An out-and-back trail is twice its line. A larger difference means a wrong unit or value. */
@@ -74,7 +71,6 @@ function findRegion(path: unknown): LocalizedText {
 }
 
 export const trailAdapter: CollectionAdapter = {
-    defaultAttribution: AFCD_ATTRIBUTION,
     cellParsers: { difficulty: parseDifficulty },
     adaptInput: (input) => [{ ...input, region: input.region ?? findRegion(input.path) }],
     finalizeDraft: (draft, record) => ({

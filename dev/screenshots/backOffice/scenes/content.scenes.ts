@@ -53,7 +53,12 @@ export const scenes: OfficeScene[] = [
     createScene('form-consulate', '/content/consulates', openFirstItem),
     createScene('form-first-aid', '/content/first-aid', openFirstItem),
     createScene('form-safety-guide', '/content/safety-guides/new'),
-    createScene('form-attraction', '/content/attractions/new'),
+    createScene('form-attraction', '/content/attractions', openFirstItem),
+    createScene('list-phrases', '/content/phrases?search=ambulance'),
+    createScene('form-phrase', '/content/phrases', openFirstItem),
+    createScene('form-customs', '/content/customs', openFirstItem),
+    createScene('list-emergency-numbers', '/content/emergency-numbers'),
+    createScene('form-emergency-numbers', '/content/emergency-numbers', openFirstItem),
     createScene('form-invalid', '/content/facilities/new', (page) => clickButton(page, 'Save')),
     createScene('form-conflict', '/content/helplines', causeConflict),
     createScene('form-discard', '/content/helplines/new', async (page) => {

@@ -92,7 +92,7 @@ export function ImportFlow({ name, collectionSelect }: ImportFlowProps): ReactEl
                     </Radio.Group>
                     <TextInput
                         label="Source credit"
-                        description="Leave it empty to keep the list’s current credit."
+                        description="Who published the data. Leave it empty when you update the list from the same source."
                         value={attribution}
                         onChange={(event) => setAttribution(event.currentTarget.value)}
                     />

@@ -72,12 +72,12 @@ export function PreviewDetails({ preview, files }: PreviewDetailsProps): ReactEl
         { title: 'Unchanged', count: preview.unchangedCount },
     ];
     const source = files.length === 1 ? files[0]?.name : `${files.length} files`;
-    const credit = preview.attribution && `Credit: ${preview.attribution}`;
+    const credit = preview.attribution ? `Credit: ${preview.attribution}` : 'No source credit';
     return (
         <>
             <Panel
                 title={`Preview for ${COLLECTION_INFO[preview.collection].title}`}
-                description={[source, credit].filter(Boolean).join(' · ')}
+                description={`${source} · ${credit}`}
             >
                 <dl className={classes.counts}>
                     {counts.map(({ title, count }) => (

@@ -9,6 +9,7 @@ import {
     pathSchema,
     storedTerrainFeatureSchema,
     text,
+    unwrapSchema,
     type CollectionName,
 } from '@waypost/common';
 import { z } from 'zod';
@@ -134,12 +135,4 @@ export function listReadOnlyFields(name: CollectionName): FieldModel[] {
     return describeShape(COLLECTIONS[name].schema.shape).filter(({ key }) =>
         listComputedFields(name).includes(key),
     );
-}
-
-function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
-    const isWrapper =
-        schema instanceof z.ZodNullable ||
-        schema instanceof z.ZodOptional ||
-        schema instanceof z.ZodDefault;
-    return isWrapper ? unwrapSchema(schema.unwrap()) : schema;
 }

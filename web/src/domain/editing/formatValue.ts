@@ -1,8 +1,8 @@
 import {
     calculatePathLengthM,
     COLLECTIONS_WITH_OFFICIAL_IDS,
+    findTitleText,
     getPathLines,
-    isLocalizedText,
     LANGUAGES,
     localizeText,
     type CollectionName,
@@ -17,8 +17,6 @@ import type { FieldModel } from './fieldModel';
 import { getOptionLabel } from './fieldWording';
 import { createFormValues, type FormValues, type LocationValue } from './formValues';
 
-/** In order of preference. */
-const TITLE_KEYS = ['name', 'title', 'sourceText', 'country', 'category'];
 const SUMMARY_KINDS = ['enum', 'phone', 'countryCode', 'string', 'number', 'location', 'path'];
 const MAX_SUMMARY_FIELD_COUNT = 3;
 
@@ -68,10 +66,6 @@ export function formatValue(field: FieldModel, value: unknown): string {
         default:
             return String(value);
     }
-}
-
-function findTitleText(item: FormValues): LocalizedText | undefined {
-    return TITLE_KEYS.map((key) => item[key]).find(isLocalizedText);
 }
 
 /** An item without a name is known by its official code, or else by what it is. */

@@ -1,6 +1,8 @@
-import type { CollectionName } from '@waypost/common';
+import { formatColumnName, type CollectionName } from '@waypost/common';
 
+import { formatIdentifier } from '../formatText';
 import { listEditableFields, type FieldModel } from './fieldModel';
+import { getOptionLabel } from './fieldWording';
 
 const LANGUAGE_SUFFIXES = ['en', 'zh_hant', 'zh_hans'];
 const GEOMETRY_KINDS: FieldModel['kind'][] = ['path', 'geometry'];
@@ -26,11 +28,17 @@ export interface ColumnGroup {
 }
 
 function listColumnNames({ kind, key }: FieldModel): string[] {
-    const name = key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    const name = formatColumnName(key);
     if (kind === 'location') {
         return ['lat', 'lng'];
     }
     return kind === 'text' ? LANGUAGE_SUFFIXES.map((suffix) => `${name}_${suffix}`) : [name];
+}
+
+/** Explains a code such as `gopc`, and leaves a plain word as it is. */
+function describeOption(option: string): string {
+    const label = getOptionLabel(option);
+    return label === formatIdentifier(option) ? option : `${option} (${label})`;
 }
 
 function describeValues(field: FieldModel): string {
@@ -40,7 +48,7 @@ function describeValues(field: FieldModel): string {
         case 'location':
             return 'Degrees, such as 22.3965 and 114.3268.';
         case 'enum':
-            return `One of ${field.options.join(', ')}.`;
+            return `One of ${field.options.map(describeOption).join(', ')}.`;
         case 'boolean':
             return 'Yes or no.';
         case 'phone':

@@ -1,0 +1,18 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { ImportError } from './importError';
+import { parseImportFiles } from './parseImportFiles';
+import type { ParseRequest, ParseResponse } from './uploadParser';
+
+function handleRequest({ name, files, options }: ParseRequest): ParseResponse {
+    try {
+        return { parsedImport: parseImportFiles(name, files, options) };
+    } catch (error) {
+        if (!(error instanceof ImportError)) {
+            throw error;
+        }
+        return { issues: error.issues, issueCount: error.issueCount };
+    }
+}
+
+parentPort?.postMessage(handleRequest(workerData as ParseRequest));
