@@ -30,6 +30,8 @@ export class CreateTracking1799600000001 implements MigrationInterface {
                 lng double precision NOT NULL,
                 accuracy_m double precision,
                 altitude_m double precision,
+                -- The session's offset when the point arrived. A later clock step leaves it as it is.
+                clock_offset_ms bigint NOT NULL DEFAULT 0,
                 PRIMARY KEY (session_key, t)
             );
 

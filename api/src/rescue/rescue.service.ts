@@ -10,7 +10,7 @@ import type {
 import { DataSource } from 'typeorm';
 
 import { AuditService } from '../audit/audit.service';
-import { maskPhone, maskPhoneInText, PHONE_KEY_PURPOSE } from '../audit/auditedPhone';
+import { maskPhone, maskPhonesInText, PHONE_KEY_PURPOSE } from '../audit/auditedPhone';
 import { Clock } from '../gateway/clock';
 import { KeyService } from '../key/key.service';
 
@@ -18,17 +18,20 @@ import { KeyService } from '../key/key.service';
 const MAX_POINTS_PER_SEARCH = 100_000;
 const MAX_ISO_TIME_MS = Date.parse('9999-12-31T00:00:00Z');
 
+/** The newest position first: after a renewal, the earlier session can have the later upload. */
 const SESSIONS_STATEMENT = `
     SELECT key, left(encode(sha256(id_hash), 'hex'), 12) AS reference,
         started_at AS "startedAt", expires_at AS "expiresAt", retained_until AS "retainedUntil",
         last_upload_at AS "lastUploadAt", battery_percent AS "batteryPercent",
         trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs"
     FROM tracking_session WHERE phone = $1 AND retained_until > $2
-    ORDER BY coalesce(last_upload_at, started_at) DESC, key DESC`;
+    ORDER BY nullif(newest_t, 0) + clock_offset_ms DESC NULLS LAST,
+        coalesce(last_upload_at, started_at) DESC, key DESC`;
 
 /** The newest $2 points of each session in $1. */
 const POINTS_STATEMENT = `
-    SELECT key, lat, lng, t::float8, accuracy_m AS "accuracyM", altitude_m AS "altitudeM"
+    SELECT key, lat, lng, t::float8, accuracy_m AS "accuracyM", altitude_m AS "altitudeM",
+        clock_offset_ms::float8 AS "clockOffsetMs"
     FROM unnest($1::bigint[]) AS key, LATERAL (
         SELECT * FROM tracking_point WHERE session_key = key ORDER BY t DESC LIMIT $2
     ) AS point
@@ -41,6 +44,7 @@ interface PointRow {
     t: number;
     accuracyM: number | null;
     altitudeM: number | null;
+    clockOffsetMs: number;
 }
 
 interface SessionRow {
@@ -68,14 +72,23 @@ function correctTripPlan(tripPlan: TripPlan | null, clockOffsetMs: number): Trip
     return { ...tripPlan, plannedReturnAt: new Date(returnMs).toISOString() };
 }
 
-function toTrackingPoint(row: PointRow, clockOffsetMs: number): TrackingPoint {
-    return {
-        lat: row.lat,
-        lng: row.lng,
-        t: toServerTimeMs(row.t, clockOffsetMs),
-        accuracyM: row.accuracyM ?? undefined,
-        altitudeM: row.altitudeM ?? undefined,
-    };
+/**
+ * `rows` are in the order of recording, and the corrected times keep it. The offset alone would
+ * backdate a point that was still queued when the phone's clock stepped forward.
+ */
+function toTrackingPoints(rows: PointRow[]): TrackingPoint[] {
+    const points: TrackingPoint[] = [];
+    for (const row of rows) {
+        const minTimeMs = (points.at(-1)?.t ?? -1) + 1;
+        points.push({
+            lat: row.lat,
+            lng: row.lng,
+            t: Math.max(toServerTimeMs(row.t, row.clockOffsetMs), minTimeMs),
+            accuracyM: row.accuracyM ?? undefined,
+            altitudeM: row.altitudeM ?? undefined,
+        });
+    }
+    return points;
 }
 
 function toRescueSession(row: SessionRow, points: PointRow[], now: Date): RescueSession {
@@ -88,7 +101,7 @@ function toRescueSession(row: SessionRow, points: PointRow[], now: Date): Rescue
         lastUploadAt: row.lastUploadAt?.toISOString() ?? null,
         batteryPercent: row.batteryPercent,
         tripPlan: correctTripPlan(row.tripPlan, row.clockOffsetMs),
-        points: points.map((point) => toTrackingPoint(point, row.clockOffsetMs)),
+        points: toTrackingPoints(points),
     };
 }
 
@@ -114,7 +127,7 @@ export class RescueService {
             action: isRefresh ? 'rescue.refresh' : 'rescue.search',
             target: maskPhone(phone),
             phoneHash: this.keyService.hashValue(PHONE_KEY_PURPOSE, phone),
-            details: { reason: maskPhoneInText(reason, phone) },
+            details: { reason: maskPhonesInText(reason, phone) },
         });
         const now = this.clock.getNow();
         const rows = await this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [phone, now]);

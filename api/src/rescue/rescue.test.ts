@@ -37,7 +37,7 @@ it("does not return another number's session", async () => {
     expect(await new TrackingClient(api).findSessions()).toEqual([]);
 });
 
-it('lists the session with the most recent contact first', async () => {
+it('lists sessions without a position by their most recent contact', async () => {
     const firstClient = await startTracking(api);
     await startTracking(api, { phone: firstClient.phone });
     api.clock.advance(MINUTE_MS);
@@ -46,6 +46,18 @@ it('lists the session with the most recent contact first', async () => {
     const sessions = await firstClient.findSessions();
 
     expect(sessions.map(({ batteryPercent }) => batteryPercent)).toEqual([40, null]);
+});
+
+it('lists the newest position first, although another session uploaded a backlog later', async () => {
+    const earlierClient = await startTracking(api);
+    const laterClient = new TrackingClient(api);
+    await laterClient.register({ phone: earlierClient.phone });
+    const { nowMs } = laterClient;
+    await laterClient.upload([createPoint(nowMs)]);
+    api.clock.advance(MINUTE_MS);
+    await earlierClient.upload([createPoint(nowMs - MINUTE_MS)]);
+
+    expect(await earlierClient.findPointTimes()).toEqual([nowMs]);
 });
 
 it('keeps the newest points when very many sessions share a number', async () => {
@@ -120,6 +132,23 @@ describe('auditing', () => {
             expect((await getLastAuditEntry()).details).toEqual({ reason: 'Call about *****567' });
         },
     );
+
+    it.each(['91234567', '9123-4567', '+85291234567', '９１２３４５６７'])(
+        "masks a companion's number %s inside the reason",
+        async (quotedPhone) => {
+            await search({ phone: '61234567', reason: `Hiking with ${quotedPhone}` });
+
+            expect((await getLastAuditEntry()).details.reason).toMatch(/^Hiking with \+?\*{5}567$/);
+        },
+    );
+
+    it('leaves an incident number and a date in the reason', async () => {
+        const reason = 'Incident 2791234567 of 2027-01-11 0845';
+
+        await search({ phone: '61234567', reason });
+
+        expect((await getLastAuditEntry()).details).toEqual({ reason });
+    });
 
     it('records an automatic refresh', async () => {
         await search({ phone: '61234567', isRefresh: true });

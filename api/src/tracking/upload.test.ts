@@ -136,6 +136,29 @@ describe("the phone's clock", () => {
 
         expect(await client.findPointTimes()).toEqual([NOW_MS]);
     });
+
+    it.each([-1, 3])('leaves earlier points their times after a step of %d h', async (hours) => {
+        const client = await startTracking(api);
+        await client.upload([createPoint(client.nowMs)]);
+        api.clock.advance(2 * HOUR_MS);
+        client.clockErrorMs = hours * HOUR_MS;
+
+        await client.upload([createPoint(client.nowMs)]);
+
+        expect(await client.findPointTimes()).toEqual([NOW_MS, NOW_MS + 2 * HOUR_MS]);
+    });
+
+    it('keeps a point that was queued during a forward step after the earlier ones', async () => {
+        const client = await startTracking(api);
+        await client.upload([createPoint(client.nowMs)]);
+        api.clock.advance(MINUTE_MS);
+        const queuedPoint = createPoint(client.nowMs);
+        client.clockErrorMs = 3 * HOUR_MS;
+
+        await client.upload([queuedPoint]);
+
+        expect(await client.findPointTimes()).toEqual([NOW_MS, NOW_MS + 1]);
+    });
 });
 
 describe('limits', () => {

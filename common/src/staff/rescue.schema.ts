@@ -36,7 +36,7 @@ export type RescueSession = z.infer<typeof rescueSessionSchema>;
 export const rescueSearchResponseSchema = z.object({
     /** The server's time. Compute ages from it, because the browser's clock may be wrong. */
     searchedAt: dateTimeSchema,
-    /** The most recent contact first. */
+    /** The newest position first; sessions without one come last. */
     sessions: z.array(rescueSessionSchema),
 });
 export type RescueSearchResponse = z.infer<typeof rescueSearchResponseSchema>;

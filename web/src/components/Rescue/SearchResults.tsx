@@ -28,8 +28,8 @@ function SessionList({ result, receivedAtMs, isOutdated }: SessionListProps): Re
             )}
             {sessions.length > 1 && (
                 <Notice tone="neutral" title={`${sessions.length} sessions use this number`}>
-                    Anyone can enter any number in the app. Compare each route with what you know
-                    about the hiker.
+                    A hiker who extends tracking gets a second session, and anyone can enter any
+                    number in the app. Compare each route with what you know about the hiker.
                 </Notice>
             )}
             {sessions.length === 0 && (
