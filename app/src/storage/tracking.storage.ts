@@ -26,7 +26,10 @@ const activeTrackingSchema = z.object({
      */
     sessions: z.array(sessionSchema).min(1),
     clock: z.object({ timeMs: z.number(), offsetMs: z.number() }),
-    sampler: z.object({ nextPointAtMs: z.number(), laggingFixTimeMs: z.number().nullable() }),
+    sampler: z.object({
+        nextPointAtMs: z.number(),
+        firstLaggingFix: z.object({ t: z.number(), lagMs: z.number() }).nullable(),
+    }),
     nextUploadAtMs: z.number(),
     failureCount: z.number().int(),
     isBatteryLow: z.boolean(),

@@ -4,7 +4,7 @@ import { samplePoints, type SamplerState } from './samplePoints';
 
 const START_MS = 1_800_000_000_000;
 const POSITION = { lat: 22.3, lng: 114.2 };
-const INITIAL_SAMPLER: SamplerState = { nextPointAtMs: START_MS, laggingFixTimeMs: null };
+const INITIAL_SAMPLER: SamplerState = { nextPointAtMs: START_MS, firstLaggingFix: null };
 
 /** Delivers one fix at each time since the start, and returns the same measure for each point. */
 function sampleStream(deliveryTimesMs: number[], getFixTimeMs = (timeMs: number) => timeMs) {
@@ -41,6 +41,20 @@ it('treats fixes as current, from the second on, when their clock is 3 h behind'
     const timesMs = sampleStream([0, 30_000, 60_000], (timeMs) => timeMs - 3 * HOUR_MS);
 
     expect(timesMs).toEqual([30_000, 60_000]);
+});
+
+it('keeps the times of delayed fixes that arrive one after another', () => {
+    const fixTimesMs = [0, 30_000, 60_000];
+
+    const timesMs = sampleStream([600_000, 600_001, 600_002], (timeMs) => fixTimesMs[timeMs % 10]);
+
+    expect(timesMs).toEqual(fixTimesMs);
+});
+
+it('does not take the second of two cached fixes for a current one', () => {
+    const timesMs = sampleStream([0, 30_000], (timeMs) => (timeMs === 0 ? -2 : -1) * HOUR_MS);
+
+    expect(timesMs).toEqual([]);
 });
 
 it('skips an invalid fix and keeps the valid ones of its batch', () => {

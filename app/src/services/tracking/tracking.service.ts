@@ -6,6 +6,7 @@ import { shiftTripPlan } from '../../domain/tracking/returnTime';
 import { POINT_INTERVAL_MS, RENEWAL_WINDOW_MS } from '../../domain/tracking/schedule';
 import type { Gateways } from '../../gateways/gateways';
 import type { Session } from '../../storage/tracking.storage';
+import type { Fix } from '../../domain/fix';
 import { generateId } from '../generateId';
 import type { FixConsumer } from '../location/backgroundUpdates';
 import type { SettingsService } from '../settings.service';
@@ -56,7 +57,7 @@ export class TrackingService {
             this.applyStatus(),
         );
         this.fixConsumer = dependencies.locationService.registerConsumer((fixes) =>
-            this.runner.run({ fixes }),
+            this.handleFixes(fixes),
         );
         this.state = new ObservableValue(this.createState());
         this.repository.changes.subscribe(() => this.state.set(this.createState()));
@@ -179,7 +180,7 @@ export class TrackingService {
                 isRetentionExtended: options.isRetentionExtended ?? false,
                 sessions: [this.createSession(clock.timeMs)],
                 clock,
-                sampler: { nextPointAtMs: clock.timeMs, laggingFixTimeMs: null },
+                sampler: { nextPointAtMs: clock.timeMs, firstLaggingFix: null },
                 nextUploadAtMs: clock.timeMs,
                 failureCount: 0,
                 isBatteryLow: false,
@@ -194,6 +195,13 @@ export class TrackingService {
             .getCurrentFix()
             .then((fix) => fix && this.runner.runDetached({ fixes: [fix] }));
         return 'started';
+    }
+
+    private async handleFixes(fixes: readonly Fix[]): Promise<void> {
+        await this.runner.run({ fixes });
+        if (this.state.get().session && this.reminders.isReschedulingDue()) {
+            await this.syncReminders();
+        }
     }
 
     private createSession(startedAtMs: number): Session {

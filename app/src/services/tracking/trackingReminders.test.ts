@@ -1,5 +1,5 @@
 import { launchTrackedPhone, type HikerPhone } from '../../../../test/fixtures/tracking';
-import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 
 /** 4 h after the start of the test. */
 const TRIP_PLAN = { plannedReturnAt: '2027-01-11T13:00:00+08:00' };
@@ -36,6 +36,19 @@ it('reminds the user when the planned return time passes', async () => {
     await phone.gateways.clock.advance(4 * HOUR_MS);
 
     expect(listShownTitles(phone)).toEqual(['Are you back safely?']);
+});
+
+it('schedules a reminder again shortly before it is due, because Android delays distant alarms', async () => {
+    const phone = await launchTrackedPhone({ tripPlan: TRIP_PLAN });
+    phone.gateways.lifecycle.setForeground(false);
+    const scheduleNotification = jest.spyOn(phone.gateways.notifications, 'scheduleNotification');
+
+    await phone.reportFixes(4 * HOUR_MS);
+
+    const delaysMs = scheduleNotification.mock.calls
+        .filter(([{ id }]) => id === 'tracking.return')
+        .map(([{ delayMs }]) => delayMs);
+    expect(delaysMs.at(-1)).toBeLessThanOrEqual(5 * MINUTE_MS);
 });
 
 it('cancels the return reminder when the return time is removed', async () => {

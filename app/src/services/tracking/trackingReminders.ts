@@ -10,12 +10,21 @@ type ReminderName = (typeof REMINDER_NAMES)[number];
 
 /** A running app reports the expiry itself first; the scheduled notice covers a dead one. */
 const EXPIRED_NOTICE_DELAY_MS = MINUTE_MS;
+/** Android 12 and later can delay a distant alarm by up to an hour, and a near one by less. */
+const RESCHEDULE_INTERVAL_MS = 5 * MINUTE_MS;
 
 export type ReminderDependencies = Pick<Gateways, 'clock' | 'notifications'> & { i18n: I18n };
 
 /** The system shows these even when the app's process is gone. */
 export class TrackingReminders {
+    private scheduledAtMs = 0;
+
     constructor(private readonly dependencies: ReminderDependencies) {}
+
+    isReschedulingDue(): boolean {
+        const elapsedMs = this.dependencies.clock.getTimeMs() - this.scheduledAtMs;
+        return Math.abs(elapsedMs) >= RESCHEDULE_INTERVAL_MS;
+    }
 
     /** Replaces the pending reminders. One whose time has passed is left as it is. */
     async scheduleReminders({ expiresAtMs, tripPlan }: SessionSummary): Promise<void> {
@@ -25,6 +34,7 @@ export class TrackingReminders {
             expired: expiresAtMs + EXPIRED_NOTICE_DELAY_MS,
         };
         const nowMs = this.dependencies.clock.getTimeMs();
+        this.scheduledAtMs = nowMs;
         for (const name of REMINDER_NAMES) {
             const timeMs = timesMs[name];
             if (timeMs === null) {

@@ -93,9 +93,7 @@ export class TrackingRunner {
         }
         const { sampler, points } = samplePoints(active.sampler, fixes, clock);
         repository.updateActive({ sampler });
-        const hasStartedLagging =
-            active.sampler.laggingFixTimeMs === null && sampler.laggingFixTimeMs !== null;
-        if (points.length > 0 || hasStartedLagging) {
+        if (points.length > 0 || sampler.firstLaggingFix !== active.sampler.firstLaggingFix) {
             repository.queue.addPoints(points);
             await repository.save();
         }
