@@ -36,6 +36,20 @@ describe('schedule', () => {
         expect(phone.trackingServer.listBatches()).toHaveLength(batchCount + 15 / 5);
     });
 
+    it('uploads at once the position for which the system relaunches the app', async () => {
+        const phone = await launchLocatedPhone();
+        phone.kill({ relaunchInForeground: false });
+        phone.gateways.clock.shiftTime(2 * HOUR_MS);
+        await phone.launch();
+        await flushPromises();
+
+        await phone.gateways.location.setPosition(TRAILHEAD);
+
+        expect(phone.trackingServer.listBatches().at(-1)?.points).toMatchObject([
+            { t: phone.gateways.clock.getTimeMs() },
+        ]);
+    });
+
     it('makes 12 uploads for 3,600 fixes in 1 h', async () => {
         const phone = await launchLocatedPhone();
 

@@ -48,11 +48,17 @@ export class TrackingUploader {
             (session) =>
                 !session.isRegistered ||
                 session.hasUnsentTripPlan ||
-                (session.lastPositionUploadAtMs === null && this.hasQueuedPoints(session.id)),
+                this.hasOverduePosition(session, timeMs),
         );
         return (
             isDue(active.nextUploadAtMs, timeMs) || (hasUnsentChange && active.failureCount === 0)
         );
+    }
+
+    /** The first position, and the first after a gap, do not wait for the next scheduled upload. */
+    private hasOverduePosition({ id, lastPositionUploadAtMs }: Session, timeMs: number): boolean {
+        const elapsedMs = timeMs - (lastPositionUploadAtMs ?? -Infinity);
+        return elapsedMs > UPLOAD_INTERVAL_MS && this.hasQueuedPoints(id);
     }
 
     private hasQueuedPoints(sessionId: string): boolean {
