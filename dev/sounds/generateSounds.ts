@@ -22,6 +22,20 @@ const BEAT_INTERVAL_S = BEAT_INTERVAL_MS / SECOND_MS;
 const CLICK_FREQUENCY_HZ = 1500;
 const CLICK_DECAY_S = 0.03;
 
+const WHISTLE_FREQUENCY_HZ = 3000;
+const TRILL_RATE_HZ = 30;
+const TRILL_DEPTH_HZ = 150;
+const BLAST_INTERVAL_S = 60 / 6;
+const BLAST_DURATION_S = 3;
+const BLAST_FADE_S = 0.01;
+
+/** Frequency modulation gives the trill of a pea whistle at a constant, full amplitude. */
+function getWhistleSample(timeS: number): number {
+    const trillPhase =
+        (TRILL_DEPTH_HZ / TRILL_RATE_HZ) * Math.sin(2 * Math.PI * TRILL_RATE_HZ * timeS);
+    return Math.sin(2 * Math.PI * WHISTLE_FREQUENCY_HZ * timeS + trillPhase);
+}
+
 const SOUNDS: Record<SoundName, Sound> = {
     metronome: {
         // 11 beats are a whole number of samples, so the loop keeps its rate.
@@ -34,6 +48,16 @@ const SOUNDS: Record<SoundName, Sound> = {
             );
         },
     },
+    // The silence is part of the file, because timers pause while the screen is locked.
+    whistleBlasts: {
+        durationS: BLAST_INTERVAL_S,
+        getSample: (timeS) => {
+            const edgeDistanceS = Math.max(0, Math.min(timeS, BLAST_DURATION_S - timeS));
+            return getWhistleSample(timeS) * Math.min(1, edgeDistanceS / BLAST_FADE_S);
+        },
+    },
+    // Whole seconds hold whole cycles of both frequencies, so the loop has no click.
+    whistleContinuous: { durationS: 4, getSample: getWhistleSample },
 };
 
 /** Encodes mono 16-bit PCM. Compressed formats pad their ends, which leaves a gap in a loop. */

@@ -1,5 +1,7 @@
 /** The bundled sounds, which dev/sounds/generateSounds.ts writes. */
-export type SoundName = 'metronome';
+export type SoundName = 'metronome' | 'whistleBlasts' | 'whistleContinuous';
+
+export type LoopEndReason = 'interrupted' | 'failed';
 
 export interface LoopOptions {
     /** Shown with the lock screen's playback controls. */
@@ -10,7 +12,7 @@ export interface LoopOptions {
      * Called once if the loop ends without `StopLoop`: `interrupted` by a call, another app or the
      * lock screen's controls, or `failed` when it cannot play. An ended loop never resumes.
      */
-    onEnd(reason: 'interrupted' | 'failed'): void;
+    onEnd(reason: LoopEndReason): void;
 }
 
 /** Safe to call at any time and more than once. */

@@ -22,6 +22,7 @@ import type { PushGateway } from './push.gateway';
 import type { SharingGateway } from './sharing.gateway';
 import type { SpeechGateway } from './speech.gateway';
 import type { SystemGateway } from './system.gateway';
+import type { TorchGateway } from './torch.gateway';
 import type { ViewCaptureGateway } from './viewCapture.gateway';
 import type { VolumeGateway } from './volume.gateway';
 
@@ -56,5 +57,6 @@ export interface Gateways {
 export interface ViewGateways {
     camera: CameraGateway;
     map: MapGateway;
+    torch: TorchGateway;
     viewCapture: ViewCaptureGateway;
 }

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { SignalHost } from '../components/Sos/SignalHost';
 import { DialogProvider } from '../components/ui';
 import { useGateways } from '../providers/ServicesProvider';
 import { useTheme, type Theme } from '../theme';
@@ -43,9 +44,11 @@ export function AppNavigation({ navigationRef }: { navigationRef: NavigationRef 
             theme={createNavigationTheme(theme)}
             onReady={() => setIsReady(true)}
         >
-            <DialogProvider>
-                <RootNavigator />
-            </DialogProvider>
+            <SignalHost>
+                <DialogProvider>
+                    <RootNavigator />
+                </DialogProvider>
+            </SignalHost>
         </NavigationContainer>
     );
 }

@@ -4,3 +4,11 @@ import type { RootState } from './root.reducer';
 export function selectIsTorchInUse(state: RootState): boolean {
     return state.flashlight.source === 'torch';
 }
+
+export function selectIsScreenFlashing(state: RootState): boolean {
+    return state.flashlight.source === 'screen';
+}
+
+export function selectHasSignalBar({ flashlight, whistle }: RootState): boolean {
+    return flashlight.source !== null || whistle.isOn || whistle.endReason !== null;
+}

@@ -1,19 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EMERGENCY_NUMBER } from '../../domain/links';
-import { Button, Screen, useLinks } from '../ui';
+import { isOutsideHongKong } from '../../domain/sos/isOutsideHongKong';
+import { LocationPrompt } from '../Location/LocationPrompt';
+import { ListRow, RowGroup, Screen } from '../ui';
+import { AbroadCalls } from './AbroadCalls';
+import { CallCard } from './CallCard';
+import { PositionCard, SearchingCard } from './PositionCard';
+import { ToolTiles } from './ToolTiles';
+import { usePositionReport } from './usePositionReport';
 
 export function SosScreen(): ReactElement {
-    const { t } = useTranslation();
-    const { callNumber } = useLinks();
+    const { t } = useTranslation(['sos', 'common']);
+    const navigation = useNavigation();
+    const { canLocate, report, hasSamplePost } = usePositionReport();
+    const isAbroad = report !== null && isOutsideHongKong(report.fix);
     return (
-        <Screen title={t('tab.Sos')}>
-            <Button
-                icon="phone"
-                variant="danger"
-                label={t('call999')}
-                onPress={() => callNumber(EMERGENCY_NUMBER)}
-            />
+        <Screen title={t('common:tab.Sos')}>
+            {isAbroad ? (
+                <AbroadCalls />
+            ) : (
+                <CallCard phone={EMERGENCY_NUMBER} description={t('emergencyServices')} />
+            )}
+            {report && <PositionCard report={report} hasSamplePost={hasSamplePost} />}
+            {!report && canLocate && <SearchingCard />}
+            <LocationPrompt message={t('position.permissionMessage')} isPreciseRequired />
+            <ToolTiles />
+            {!isAbroad && (
+                <RowGroup>
+                    <ListRow
+                        icon="earth"
+                        title={t('abroad.title')}
+                        subtitle={t('abroad.summary')}
+                        onPress={() => navigation.navigate('SosAbroad')}
+                    />
+                </RowGroup>
+            )}
         </Screen>
     );
 }

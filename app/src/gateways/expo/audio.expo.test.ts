@@ -5,6 +5,8 @@ import { ExpoAudioGateway } from './audio.expo';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('../../../assets/sounds/metronome.wav', () => 1);
+jest.mock('../../../assets/sounds/whistleBlasts.wav', () => 2);
+jest.mock('../../../assets/sounds/whistleContinuous.wav', () => 3);
 
 const PLAYING = { playing: true, timeControlStatus: 'playing', currentTime: 1.5 };
 const PAUSED = { playing: false, timeControlStatus: 'paused' };

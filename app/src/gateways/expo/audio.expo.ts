@@ -6,10 +6,22 @@ import {
 } from 'expo-audio';
 
 import metronomeSound from '../../../assets/sounds/metronome.wav';
+import whistleBlastsSound from '../../../assets/sounds/whistleBlasts.wav';
+import whistleContinuousSound from '../../../assets/sounds/whistleContinuous.wav';
 import { SECOND_MS } from '../../domain/time';
-import type { AudioGateway, LoopOptions, SoundName, StopLoop } from '../audio.gateway';
+import type {
+    AudioGateway,
+    LoopEndReason,
+    LoopOptions,
+    SoundName,
+    StopLoop,
+} from '../audio.gateway';
 
-const SOUND_ASSETS: Record<SoundName, number> = { metronome: metronomeSound };
+const SOUND_ASSETS: Record<SoundName, number> = {
+    metronome: metronomeSound,
+    whistleBlasts: whistleBlastsSound,
+    whistleContinuous: whistleContinuousSound,
+};
 
 /** Every call passes all three fields, because an omitted field is reset. */
 export function setPlaybackAudioMode(): Promise<void> {
@@ -69,7 +81,7 @@ class ExpoLoop {
         }
     }
 
-    private end(reason: 'interrupted' | 'failed'): void {
+    private end(reason: LoopEndReason): void {
         if (!this.isStopped) {
             this.stop();
             this.options.onEnd(reason);
