@@ -28,6 +28,8 @@ const CAMERA = { center: projectToWorld({ lat: 22.3, lng: 114.2 }), zoom: 14 };
 const IMAGE_URI = 'data:image/png;base64,AAAA';
 const { TileMap } = new ExpoMapGateway();
 
+afterEach(() => jest.restoreAllMocks());
+
 function createMarker(key) {
     const image = <Text>30</Text>;
     return { key, lat: 22.3, lng: 114.2, title: '30 spaces', image, imageKey: '30', zIndex: 1 };
@@ -123,7 +125,47 @@ it('detects a drag with onPanDrag, because Apple Maps does not report isGesture'
     expect(onDrag).toHaveBeenCalledTimes(1);
 });
 
-describe('markers', () => {
+it('repeats a camera move that came before the map was ready', () => {
+    const { ref } = renderMap();
+    ref.current.moveCamera({ ...CAMERA, zoom: 12 });
+    mockAnimateToRegion.mockClear();
+
+    fireEvent(screen.UNSAFE_getByType('MapView'), 'mapReady');
+
+    expect(mockAnimateToRegion.mock.lastCall[0].longitudeDelta).toBeCloseTo(360 / 2 ** 12, 9);
+});
+
+describe('markers on iOS', () => {
+    beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+    it('are child views, because the image prop loads nothing without the bridge', () => {
+        renderMap({ markers: [createMarker('a')] });
+
+        expect(screen.UNSAFE_getByType('Marker')).toHaveTextContent('30');
+        expect(getProps('Marker').image).toBeUndefined();
+    });
+
+    it('need no capture', () => {
+        renderMap({ markers: [createMarker('a')] });
+
+        expect(listElements('ViewShot')).toHaveLength(0);
+    });
+});
+
+describe('markers on Android', () => {
+    beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+    it('captures 8 images at a time', () => {
+        const markers = Array.from({ length: 300 }, (_, index) => ({
+            ...createMarker(String(index)),
+            imageKey: String(index),
+        }));
+
+        renderMap({ markers });
+
+        expect(listElements('ViewShot')).toHaveLength(8);
+    });
+
     it('captures one image for markers that look the same', () => {
         renderMap({ markers: [createMarker('a'), createMarker('b')] });
 

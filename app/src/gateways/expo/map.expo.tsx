@@ -14,7 +14,7 @@ import {
 } from '../../domain/map/viewport';
 import { SECOND_MS } from '../../domain/time';
 import type { MapGateway, MapStroke, TileMapProps } from '../map.gateway';
-import { ImageMarker, useMarkerImages } from './markerImages.expo';
+import { useNativeMarkers } from './mapMarkers.expo';
 
 /** Must equal the pixel width of the tile images, because upscaling crops by it. */
 const TILE_SIZE_PX = 512;
@@ -74,11 +74,14 @@ function TileMap({
     onCameraChange,
 }: TileMapProps): ReactElement {
     const mapRef = useRef<MapView>(null);
-    const { imageUris, captureViews } = useMarkerImages(markers);
-    useImperativeHandle(ref, () => ({
-        moveCamera: (camera) =>
-            mapRef.current?.animateToRegion(convertToRegion(camera, size), CAMERA_ANIMATION_MS),
-    }));
+    const requestedCameraRef = useRef(initialCamera);
+    const { markerElements, captureViews } = useNativeMarkers(markers);
+
+    function moveCamera(camera: Camera): void {
+        requestedCameraRef.current = camera;
+        mapRef.current?.animateToRegion(convertToRegion(camera, size), CAMERA_ANIMATION_MS);
+    }
+    useImperativeHandle(ref, () => ({ moveCamera }));
 
     return (
         <View style={StyleSheet.absoluteFill}>
@@ -94,6 +97,8 @@ function TileMap({
                 pitchEnabled={false}
                 toolbarEnabled={false}
                 moveOnMarkerPress={false}
+                // Android ignores a camera move that arrives before this event.
+                onMapReady={() => moveCamera(requestedCameraRef.current)}
                 onPanDrag={onDrag}
                 onDoublePress={onDrag}
                 onRegionChangeComplete={(region) => onCameraChange(convertToCamera(region, size))}
@@ -120,13 +125,7 @@ function TileMap({
                         zIndex={strokes.length}
                     />
                 )}
-                {markers.map((marker) => (
-                    <ImageMarker
-                        key={marker.key}
-                        marker={marker}
-                        imageUri={imageUris[marker.imageKey]}
-                    />
-                ))}
+                {markerElements}
             </MapView>
         </View>
     );
