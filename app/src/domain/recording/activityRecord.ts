@@ -77,3 +77,16 @@ export function splitSegments({ points, segmentStartIndexes }: ActivityTrack): T
 export function calculateSpeedMps(from: TrackPoint, to: TrackPoint): number {
     return (calculateDistanceM(from, to) * SECOND_MS) / (to.t - from.t);
 }
+
+/** How much shorter a line becomes without `point`. */
+export function calculateDetourM(
+    previous: Coordinate,
+    point: Coordinate,
+    next: Coordinate,
+): number {
+    return (
+        calculateDistanceM(previous, point) +
+        calculateDistanceM(point, next) -
+        calculateDistanceM(previous, next)
+    );
+}

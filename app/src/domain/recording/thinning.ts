@@ -1,17 +1,9 @@
-import { calculateDistanceM, calculateLineLengthM, type Coordinate } from '@waypost/common';
+import { calculateLineLengthM, type Coordinate } from '@waypost/common';
 
 import { sumBy } from './activityFigures';
+import { calculateDetourM } from './activityRecord';
 
 type Line<Point> = readonly Point[];
-
-/** How much shorter the line becomes without `point`. */
-function calculateDetourM(previous: Coordinate, point: Coordinate, next: Coordinate): number {
-    return (
-        calculateDistanceM(previous, point) +
-        calculateDistanceM(point, next) -
-        calculateDistanceM(previous, next)
-    );
-}
 
 /**
  * Removes up to `maxRemovalCount` of the points that add least to the shape. Only every second

@@ -7,7 +7,7 @@ import {
     convertOffset,
     samplePositions,
 } from '../../../../dev/recording/simulateMovement';
-import { calculateFigures } from './activityFigures';
+import { calculateFigures, sumBy } from './activityFigures';
 import { TrackRecorder } from './trackRecorder';
 
 function createFixAt(eastM: number, timeS: number, accuracyM: number | null = 10) {
@@ -94,6 +94,18 @@ describe.each([0, 0.9, 0.99])('with 3 m of noise and correlation %d', (correlati
 
         const errorsM = distancesM.map((distanceM) => Math.abs(distanceM - walk.lengthM));
         expect(Math.max(...errorsM)).toBeLessThanOrEqual(walk.toleranceM);
+    });
+
+    it('measures 20 switchbacks of 50 m within 10% on average', () => {
+        // Each leg goes 48 m across and 14 m up the slope.
+        const corners = Array.from({ length: 21 }, (_, index) =>
+            convertOffset([(index % 2) * 48, index * 14]),
+        );
+
+        const distancesM = measureNoisyDistancesM(samplePositions(corners, 3 / 3.6));
+
+        const meanM = sumBy(distancesM, (distanceM) => distanceM) / distancesM.length;
+        expect(Math.abs(meanM - 1000)).toBeLessThanOrEqual(100);
     });
 });
 

@@ -38,8 +38,7 @@ export class TrackRecorder {
         }
         for (const acceptedFix of acceptedFixes) {
             const lastPoint = this.lastFix ? this.getLastPoint() : undefined;
-            const point = this.sampler.samplePoint(acceptedFix, lastPoint);
-            if (point) {
+            for (const point of this.sampler.samplePoints(acceptedFix, lastPoint)) {
                 this.addEntry({ point, isSegmentStart: !lastPoint });
             }
             this.lastFix = acceptedFix;
