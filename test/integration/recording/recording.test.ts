@@ -141,6 +141,14 @@ describe('the clock', () => {
 
         expect(phone.recording.getDurationMs()).toBe(20 * MINUTE_MS);
     });
+
+    it('counts a 30 min rest without fixes during which the phone was awake for only 10 s', async () => {
+        const phone = await RecordingPhone.startRecording();
+        await phone.environment.clock.advance(10_000);
+        phone.environment.clock.shiftTime(30 * MINUTE_MS - 10_000);
+
+        expect(phone.recording.getDurationMs()).toBe(30 * MINUTE_MS);
+    });
 });
 
 describe('steps', () => {

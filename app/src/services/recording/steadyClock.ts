@@ -2,8 +2,11 @@ import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { ClockGateway } from '../../gateways/clock.gateway';
 
 const MAX_DRIFT_MS = 2 * SECOND_MS;
-/** The phone does not sleep for `minSleepMs` while it is awake for less than `maxAwakeMs`. */
-const IMPLAUSIBLE_SLEEP = { minSleepMs: 10 * MINUTE_MS, maxAwakeMs: 30 * SECOND_MS };
+/**
+ * A forward jump is either sleep or a changed clock. It counts as a changed clock only when it is
+ * large and the previous reading is as recent as the last few fixes would make it.
+ */
+const IMPLAUSIBLE_SLEEP = { minSleepMs: 10 * MINUTE_MS, maxAwakeMs: 3 * SECOND_MS };
 
 /**
  * The time of day without the changes made to it since a recording started. The monotonic clock
