@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { memo, useId, type ReactElement } from 'react';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { PATH_UNITS_PER_POINT } from '../../domain/map/svgPath';
-import { createTerrainPaths, type Terrain } from '../../domain/map/terrain';
+import { calculateMainlandEdgeY, createTerrainPaths, type Terrain } from '../../domain/map/terrain';
 import type { Viewport } from '../../domain/map/viewport';
 import { useTheme } from '../../theme';
 
@@ -14,10 +14,41 @@ const CONTOUR_FILL_OPACITY = { light: 0.1, dark: 0.085 };
 const SHORE_OPACITY = 0.6;
 /** Further out, contour lines would merge into a blur. */
 const MIN_CONTOUR_LINE_ZOOM = 11.5;
+const MAINLAND_FADE_PT = 16;
 
 interface TerrainLayerProps {
     terrain: Terrain;
     viewport: Viewport;
+}
+
+/** Plain land north of the data, which fades into the drawing so that the cut is not a shore. */
+function Mainland({ terrain, viewport }: TerrainLayerProps): ReactElement | null {
+    const { colors } = useTheme();
+    const gradientId = useId();
+    const bottom = calculateMainlandEdgeY(terrain, viewport) + MAINLAND_FADE_PT;
+    if (bottom <= 0) {
+        return null;
+    }
+    // The opaque part also hides the shore line that runs along the cut.
+    const fadeTop = bottom - MAINLAND_FADE_PT + 1;
+    return (
+        <>
+            <Defs>
+                <LinearGradient
+                    id={gradientId}
+                    gradientUnits="userSpaceOnUse"
+                    x1={0}
+                    x2={0}
+                    y1={fadeTop}
+                    y2={bottom}
+                >
+                    <Stop offset={0} stopColor={colors.land} />
+                    <Stop offset={1} stopColor={colors.land} stopOpacity={0} />
+                </LinearGradient>
+            </Defs>
+            <Rect width={viewport.width} height={bottom} fill={`url(#${gradientId})`} />
+        </>
+    );
 }
 
 /** An SVG of its own, because a change to any element repaints the whole of its SVG. */
@@ -50,6 +81,7 @@ export const TerrainLayer = memo(function TerrainLayer({
                     <Path key={key} d={pathData} fillRule="evenodd" {...paints[kind]} />
                 ))}
             </G>
+            <Mainland terrain={terrain} viewport={viewport} />
         </Svg>
     );
 });

@@ -1,5 +1,10 @@
 import { PATH_UNITS_PER_POINT } from './svgPath';
-import { createTerrainPaths, doesTerrainCover, prepareTerrain } from './terrain';
+import {
+    calculateMainlandEdgeY,
+    createTerrainPaths,
+    doesTerrainCover,
+    prepareTerrain,
+} from './terrain';
 import { calculateExtent, fitCamera, projectToWorld } from './viewport';
 
 const SIZE = { width: 100, height: 100 };
@@ -72,6 +77,13 @@ it('does not cover a view in another country', () => {
     const center = projectToWorld({ lat: 51.5, lng: 3.6 });
 
     expect(doesTerrainCover(terrain, { ...VIEWPORT, center })).toBe(false);
+});
+
+it('starts the mainland at the northern edge of the land', () => {
+    const terrain = prepareTerrain([createSquare('land', null)]);
+    const center = projectToWorld({ lat: 22.31, lng: 114.2 });
+
+    expect(calculateMainlandEdgeY(terrain, { ...VIEWPORT, center })).toBeCloseTo(SIZE.height / 2);
 });
 
 it('covers nothing without features', () => {

@@ -10,7 +10,7 @@ import {
     type Point,
 } from './plane';
 import { calculateClipBox, createPathFormatter } from './svgPath';
-import { calculateScale, projectToWorld, type Viewport } from './viewport';
+import { calculateScale, calculateWorldBox, projectToWorld, type Viewport } from './viewport';
 
 type AreaKind = Exclude<TerrainFeature['layer'], 'peak'>;
 
@@ -35,6 +35,8 @@ export interface Peak {
 /** Terrain in world units. */
 export interface Terrain {
     box: Box;
+    /** The y of the northernmost land, where the data cuts the mainland off. */
+    landTop: number;
     areas: Area[];
     /** The highest first. */
     peaks: Peak[];
@@ -81,6 +83,16 @@ function createAreas(features: readonly TerrainFeature[]): Area[] {
     return areas;
 }
 
+function calculateAreasBox(areas: readonly Area[]): Box {
+    const corners = areas
+        .flatMap(({ rings }) => rings.filter(({ box }) => box.left <= box.right))
+        .flatMap(({ box }) => [
+            { x: box.left, y: box.top },
+            { x: box.right, y: box.bottom },
+        ]);
+    return calculateBoundingBox(corners);
+}
+
 function createPeaks(features: readonly TerrainFeature[]): Peak[] {
     return features
         .filter(({ layer }) => layer === 'peak')
@@ -95,18 +107,24 @@ function createPeaks(features: readonly TerrainFeature[]): Peak[] {
 /** Projects and simplifies `features` on the first call with that array. */
 export const prepareTerrain = memoizeByReference((features: readonly TerrainFeature[]): Terrain => {
     const areas = createAreas(features);
-    const corners = areas
-        .flatMap(({ rings }) => rings.filter(({ box }) => box.left <= box.right))
-        .flatMap(({ box }) => [
-            { x: box.left, y: box.top },
-            { x: box.right, y: box.bottom },
-        ]);
-    return { box: calculateBoundingBox(corners), areas, peaks: createPeaks(features) };
+    return {
+        box: calculateAreasBox(areas),
+        landTop: calculateAreasBox(areas.filter(({ kind }) => kind === 'land')).top,
+        areas,
+        peaks: createPeaks(features),
+    };
 });
 
 /** False where the terrain has no data, which must not be drawn as sea. */
 export function doesTerrainCover(terrain: Terrain, viewport: Viewport): boolean {
     return doBoxesOverlap(terrain.box, calculateClipBox(viewport));
+}
+
+/** How far down `viewport` the mainland beyond the data reaches, in points. Negative when above it. */
+export function calculateMainlandEdgeY({ landTop }: Terrain, viewport: Viewport): number {
+    return Number.isFinite(landTop)
+        ? (landTop - calculateWorldBox(viewport).top) * calculateScale(viewport.zoom)
+        : -Infinity;
 }
 
 /** The visible areas in drawing order, to be filled with the even-odd rule. */
