@@ -3,7 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const cycling = defineTranslations({
     title: ['Cycling', '單車', '骑行'],
     routes: ['Routes', '路線', '路线'],
-    parking: ['Parking', '泊車位', '停车位'],
+    parking: ['Parking', '泊位', '停车位'],
     'kind.cycle': ['Cycle path', '單車徑', '自行车道'],
     'kind.mtb': ['MTB', '越野單車徑', '山地车道'],
     routeCount_one: ['{{count}} route', '{{count}} 條路線', '{{count}} 条路线'],
@@ -11,13 +11,13 @@ export const cycling = defineTranslations({
     noRoutesTitle: ['No routes of this type', '沒有這類路線', '没有这类路线'],
     noRoutesMessage: [
         'Routes appear here once they are published.',
-        '路線發佈後會在這裡顯示。',
+        '路線發布後會在這裏顯示。',
         '路线发布后会在这里显示。',
     ],
     noParkingTitle: ['No parking sites yet', '暫時未有泊車處', '暂时没有停车点'],
     noParkingMessage: [
         'Sites appear here once they are published.',
-        '泊車處發佈後會在這裡顯示。',
+        '泊車處發布後會在這裏顯示。',
         '停车点发布后会在这里显示。',
     ],
     spaceCount_one: ['{{count}} space', '{{count}} 個泊位', '{{count}} 个车位'],

@@ -8,7 +8,7 @@ export const journal = defineTranslations({
         '你記錄的遠足及單車活動會在這裏顯示。',
         '你记录的徒步和骑行会显示在这里。',
     ],
-    findTrail: ['Find a trail', '尋找山徑', '查找山径'],
+    findTrail: ['Find a trail', '尋找路線', '查找路线'],
     loadFailedTitle: ['Couldn’t open your journal', '未能開啟日誌', '未能打开日志'],
     loadFailedMessage: [
         'Your phone’s storage couldn’t be read. Nothing has been changed.',

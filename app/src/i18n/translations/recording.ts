@@ -28,7 +28,7 @@ export const recording = defineTranslations({
     'permission.location': ['Location', '位置', '位置'],
     'permission.locationReason': [
         'Draws and measures your route',
-        '用來繪畫及量度你的路線',
+        '用來繪製及量度你的路線',
         '用于绘制和测量你的路线',
     ],
     'permission.motion': ['Motion and fitness', '運動與健身', '运动与健身'],
@@ -41,7 +41,7 @@ export const recording = defineTranslations({
     ],
     locationNeeded: [
         'Recording needs your precise location to draw your route and measure it.',
-        '記錄活動需要你的精確位置，才能繪畫及量度路線。',
+        '記錄活動需要你的精確位置，才能繪製及量度路線。',
         '记录活动需要你的精确位置，才能绘制和测量路线。',
     ],
     notificationsOffTitle: ['Notifications are off', '通知已關閉', '通知已关闭'],
@@ -54,8 +54,8 @@ export const recording = defineTranslations({
     'tracking.offerTitle': ['Hiker tracking', '遠足追蹤', '徒步追踪'],
     'tracking.offerMessage': [
         'After an accident, rescuers can look up your route by your phone number.',
-        '如遇意外，救援人員可憑你的電話號碼查看你的路線。',
-        '如遇意外，救援人员可凭你的电话号码查看你的路线。',
+        '如遇意外，救援人員可憑你的手機號碼查看你的路線。',
+        '如遇意外，救援人员可凭你的手机号码查看你的路线。',
     ],
     'tracking.activeTitle': ['Hiker tracking is on', '遠足追蹤已開啟', '徒步追踪已开启'],
     'tracking.activeMessage': [

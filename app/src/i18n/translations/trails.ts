@@ -1,7 +1,7 @@
 import { defineTranslations } from '../defineTranslations';
 
 export const trails = defineTranslations({
-    title: ['Hiking trails', '行山路線', '徒步路线'],
+    title: ['Hiking trails', '遠足路線', '徒步路线'],
     search: ['Search trails', '搜尋路線', '搜索路线'],
     trailCount_one: ['{{count}} trail', '{{count}} 條路線', '{{count}} 条路线'],
     trailCount_other: ['{{count}} trails', '{{count}} 條路線', '{{count}} 条路线'],
@@ -16,7 +16,7 @@ export const trails = defineTranslations({
     noTrailsTitle: ['No trails yet', '暫時未有路線', '暂时没有路线'],
     noTrailsMessage: [
         'Trails appear here once they are published.',
-        '路線發佈後會在這裡顯示。',
+        '路線發布後會在這裏顯示。',
         '路线发布后会在这里显示。',
     ],
     region: ['Region', '地區', '地区'],
