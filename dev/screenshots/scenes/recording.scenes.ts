@@ -199,6 +199,30 @@ export const scenes: Scene[] = [
             await driver.navigate('Journal');
         },
     },
+    {
+        name: 'journal-unreadable',
+        async run(driver) {
+            await driver.page.evaluate(() => (window.waypost.environment.disk.isUnreadable = true));
+            await driver.navigate('Journal');
+        },
+    },
+    {
+        name: 'summary-damaged-track',
+        async run(driver) {
+            await fillJournal(driver);
+            await driver.page.evaluate(() =>
+                window.waypost.gateways.fileStorage.writeText(
+                    'documents/journal/track-record-0.json',
+                    '{"truncated',
+                ),
+            );
+            await driver.navigate('ActivitySummary', { recordId: 'record-0' });
+        },
+    },
+    {
+        name: 'summary-missing',
+        run: (driver) => driver.navigate('ActivitySummary', { recordId: 'missing' }),
+    },
     { name: 'summary', run: (driver) => openSummary(driver) },
     {
         name: 'summary-partial-steps',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { orderParkingSites } from '../../domain/trails/parking';
 import { useCollection } from '../../providers/useCollection';
+import { useTheme } from '../../theme';
 import { LocationPrompt } from '../Location/LocationPrompt';
 import { RouteMap } from '../Map/RouteMap';
 import { useMapPosition } from '../Map/useMapPosition';
@@ -32,6 +33,7 @@ function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
 export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElement {
     const { t } = useTranslation(['cycling', 'common']);
     const styles = useStyles();
+    const { isLargeText } = useTheme();
     const parking = useCollection('parking');
     const routes = useCollection('cycle-routes').items;
     const origin = useSearchOrigin();
@@ -57,7 +59,8 @@ export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactEle
 
     const map = (
         <>
-            <CapacityNote />
+            {/* With large text the note would take a third of the map; the list still has it. */}
+            {!isLargeText && <CapacityNote />}
             <ResultsMap
                 {...mapProps}
                 {...selectionProps}
@@ -105,6 +108,7 @@ export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactEle
                     />
                 }
                 map={isMapShown && map}
+                scrollResetKey={districtId}
             />
             <DistrictSheet
                 isOpen={isDistrictSheetOpen}

@@ -87,6 +87,7 @@ export function RoutesTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElem
                     />
                 }
                 map={isMapShown && map}
+                scrollResetKey={kind}
             />
         </>
     );

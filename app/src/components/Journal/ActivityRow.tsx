@@ -8,6 +8,7 @@ import { useFormatter } from '../../providers/useFormatter';
 import { useTheme } from '../../theme';
 import { FittedTerrainMap } from '../Map/FittedTerrainMap';
 import { ACTIVITY_ICONS } from '../Record/formatFigures';
+import { describeMeasurements } from '../Trails/describeRoute';
 import { AppText, Icon, Touchable, useLayoutStyles } from '../ui';
 import { useStyles } from './style';
 import { useActivityText } from './useActivityText';
@@ -36,16 +37,14 @@ export const ActivityRow = memo(function ActivityRow({
     const navigation = useNavigation();
     const { name, start } = useActivityText(summary);
     const { id, kind, distanceM, durationS, ascentM } = summary;
-    const figures = [
-        formatter.formatDistance(distanceM),
-        formatter.formatMinutes(Math.round(durationS / 60)),
-    ];
-    const ascent = ascentM
-        ? [`↑\u00a0${formatter.formatInteger(ascentM)}\u00a0${t('common:unit.m')}`]
-        : [];
+    const figures = describeMeasurements(
+        { distanceKm: distanceM / 1000, estMinutes: Math.round(durationS / 60), ascentM },
+        formatter,
+        t('common:unit.m'),
+    );
     return (
         <Touchable
-            aria-label={[name, t(`kind.${kind}`), start, ...figures].join(', ')}
+            aria-label={[name, t(`kind.${kind}`), start, figures].join(', ')}
             onPress={() => navigation.navigate('ActivitySummary', { recordId: id })}
             style={styles.row}
         >
@@ -60,7 +59,7 @@ export const ActivityRow = memo(function ActivityRow({
                         {start}
                     </AppText>
                 </View>
-                <AppText variant="label">{[...figures, ...ascent].join(' · ')}</AppText>
+                <AppText variant="label">{figures}</AppText>
             </View>
         </Touchable>
     );

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -113,6 +113,7 @@ function SummaryPage({ summary }: { summary: ActivitySummary }): ReactElement {
 
 export function ActivitySummaryScreen({ route }: ScreenProps<'ActivitySummary'>): ReactElement {
     const { t } = useTranslation('journal');
+    const navigation = useNavigation();
     const { status, summaries } = useJournal();
     const summary = summaries.find(({ id }) => id === route.params.recordId);
     if (summary) {
@@ -121,7 +122,14 @@ export function ActivitySummaryScreen({ route }: ScreenProps<'ActivitySummary'>)
     return (
         <Screen title={t('title')}>
             {status === 'ready' ? (
-                <EmptyState icon="notebook-outline" title={t('missingTitle')} />
+                <EmptyState
+                    icon="notebook-outline"
+                    title={t('missingTitle')}
+                    action={{
+                        label: t('title'),
+                        onPress: () => navigation.dispatch(StackActions.replace('Journal')),
+                    }}
+                />
             ) : (
                 <JournalPlaceholder status={status} />
             )}

@@ -34,7 +34,7 @@ export function RecordCard(): ReactElement {
                         kind={kind}
                         icon={ACTIVITY_ICONS[kind]}
                         isCompact
-                        style={styles.growingButton}
+                        style={layout.buttonInRow}
                     />
                 ))}
             </View>

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Resource } from '../../providers/useCollection';
 import { CardList, ResourceView, SampleDataNotice } from '../ui';
@@ -13,7 +12,8 @@ interface ResultsViewProps<Item> {
     emptyState: ReactNode;
     /** Replaces the list while there are items. */
     map: ReactNode;
-    listRef?: Ref<FlashListRef<Item>>;
+    /** The list returns to its top when this changes. */
+    scrollResetKey?: unknown;
 }
 
 /** A collection as a list or a map. Its states scroll with the list, so they fit at any text size. */
@@ -24,7 +24,7 @@ export function ResultsView<Item extends { id: string }>({
     header,
     emptyState,
     map,
-    listRef,
+    scrollResetKey,
 }: ResultsViewProps<Item>): ReactElement {
     if (map && items.length > 0) {
         return (
@@ -36,7 +36,7 @@ export function ResultsView<Item extends { id: string }>({
     }
     return (
         <CardList
-            ref={listRef}
+            scrollResetKey={scrollResetKey}
             data={items}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => renderItem(item)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../providers/useFormatter';
+import { useTheme } from '../../theme';
 import { FittedTerrainMap } from '../Map/FittedTerrainMap';
 import { AppText, Touchable } from '../ui';
 import { describeMeasurements, type RouteMeasurements } from './describeRoute';
@@ -33,17 +34,31 @@ export function RouteCard({
     children,
 }: PropsWithChildren<RouteCardProps>): ReactElement {
     const styles = useStyles();
+    const formatter = useFormatter();
+    // With large text, a full card would cover the map that it lies on.
+    const isCompact = useTheme().isLargeText && !hasThumbnail;
     return (
         <Touchable onPress={onPress} style={styles.card}>
             {hasThumbnail && (
                 <FittedTerrainMap route={route.path} isThumbnail style={styles.cardMap} />
             )}
             <View style={styles.cardText}>
-                <AppText variant="cardTitle" numberOfLines={hasThumbnail ? undefined : 3}>
+                <AppText
+                    variant={isCompact ? 'label' : 'cardTitle'}
+                    numberOfLines={hasThumbnail ? undefined : 2}
+                >
                     {route.name}
                 </AppText>
-                {children}
-                <MeasurementLine route={route} />
+                {isCompact ? (
+                    <AppText variant="caption">
+                        {formatter.formatDistance(route.distanceKm * 1000)}
+                    </AppText>
+                ) : (
+                    <>
+                        {children}
+                        <MeasurementLine route={route} />
+                    </>
+                )}
             </View>
         </Touchable>
     );

@@ -1,15 +1,8 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { Trail } from '@waypost/common';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-    EMPTY_TRAIL_FILTER,
-    filterTrails,
-    listRegions,
-    type TrailFilter,
-} from '../../domain/trails/trailSearch';
+import { EMPTY_TRAIL_FILTER, filterTrails, listRegions } from '../../domain/trails/trailSearch';
 import { useCollection } from '../../providers/useCollection';
 import { MapToggle } from '../Map/MapToggle';
 import { AppText, EmptyState, Screen, TextButton, useLayoutStyles } from '../ui';
@@ -28,16 +21,10 @@ export function TrailSearchScreen(): ReactElement {
     const [isMapShown, setIsMapShown] = useState(false);
     const results = useMemo(() => filterTrails(trails.items, filter), [trails.items, filter]);
     const regions = useMemo(() => listRegions(trails.items), [trails.items]);
-    const listRef = useRef<FlashListRef<Trail>>(null);
-
-    function changeFilter(nextFilter: TrailFilter): void {
-        setFilter(nextFilter);
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
 
     const clearAction = {
         label: t('common:clearFilters'),
-        onPress: () => changeFilter(EMPTY_TRAIL_FILTER),
+        onPress: () => setFilter(EMPTY_TRAIL_FILTER),
     };
 
     const summary = (
@@ -77,7 +64,7 @@ export function TrailSearchScreen(): ReactElement {
                 filter={filter}
                 regions={regions}
                 resultCount={results.length}
-                onChange={changeFilter}
+                onChange={setFilter}
             />
             <ResultsView
                 collection={trails}
@@ -90,7 +77,7 @@ export function TrailSearchScreen(): ReactElement {
                         <TrailResultsMap trails={results} attribution={trails.data?.attribution} />
                     )
                 }
-                listRef={listRef}
+                scrollResetKey={filter}
             />
         </Screen>
     );
