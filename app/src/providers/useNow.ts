@@ -1,20 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { SECOND_MS } from '../domain/time';
+import { pollInForeground } from '../services/pollInForeground';
 import { useGateways } from './ServicesProvider';
 
-/** Returns the current time, and re-renders every `intervalMs` and on foreground entry. */
+/** Returns the current time, and re-renders every `intervalMs` while in the foreground. */
 export function useNow(intervalMs = 15 * SECOND_MS): number {
-    const { clock, lifecycle } = useGateways();
-    const [tickCount, setTickCount] = useState(0);
-    useEffect(() => {
-        const incrementTickCount = (): void => setTickCount((count) => count + 1);
-        const cancelTimer = clock.setTimer(incrementTickCount, intervalMs);
-        const unsubscribe = lifecycle.onForegroundChange(incrementTickCount);
-        return () => {
-            cancelTimer();
-            unsubscribe();
-        };
-    }, [clock, lifecycle, intervalMs, tickCount]);
-    return clock.getTimeMs();
+    const gateways = useGateways();
+    const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);
+    useEffect(
+        () => pollInForeground(gateways, incrementTickCount, intervalMs),
+        [gateways, intervalMs],
+    );
+    return gateways.clock.getTimeMs();
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActiveRecordingCard } from '../Record/ActiveRecordingCard';
 import { RecordCard } from '../Record/RecordCard';
 import { TrackingCard } from '../Tracking/TrackingCard';
 import { FeaturedTrails } from '../Trails/FeaturedTrails';
@@ -12,6 +13,7 @@ export function OutdoorScreen(): ReactElement {
     const navigation = useNavigation();
     return (
         <Screen title={t('common:tab.Outdoor')}>
+            <ActiveRecordingCard />
             <TrackingCard />
             <TileGrid>
                 <FeatureTile

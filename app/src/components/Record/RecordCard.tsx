@@ -6,18 +6,17 @@ import { ACTIVITY_KINDS } from '../../domain/recording/activityRecord';
 import { selectRecordingStatus } from '../../reducers/recording.selectors';
 import { useAppSelector } from '../../store/useAppSelector';
 import { AppText, Card, useLayoutStyles } from '../ui';
-import { ActiveRecordingCard } from './ActiveRecordingCard';
 import { ACTIVITY_ICONS } from './formatFigures';
 import { StartActivityButton } from './StartActivityButton';
 import { useStyles } from './style';
 
-/** Starts a hike or a ride without a route, or shows the recording in progress. */
-export function RecordCard(): ReactElement {
+/** Starts a hike or a ride without a route. Hidden during a recording. */
+export function RecordCard(): ReactElement | null {
     const { t } = useTranslation('recording');
     const styles = useStyles();
     const layout = useLayoutStyles();
     if (useAppSelector(selectRecordingStatus)) {
-        return <ActiveRecordingCard />;
+        return null;
     }
     return (
         <Card>
