@@ -18,22 +18,8 @@
     line-height: 1.25;
 }
 
-.chip {
-    --chip-size: 3rem;
-    font-weight: 500;
-}
-
-.chip[data-checked]:not([data-disabled]) {
-    --chip-icon-color: var(--wp-on-primary);
-    color: var(--wp-on-primary);
-}
-
-.chip:not([data-checked], [data-disabled]) {
-    border: 1px solid var(--wp-input-border);
-    background: var(--wp-card);
-}
-
-.choice:not(:checked) {
+.choice:not(:checked),
+.choiceIndicator:not([data-checked]) {
     border: 2px solid var(--wp-input-border);
 }
 

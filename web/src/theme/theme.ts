@@ -131,7 +131,6 @@ export const theme = createTheme({
             defaultProps: CHOICE_PROPS,
             classNames: { input: classes.choice, label: classes.choiceLabel },
         },
-        Chip: { ...MEDIUM_SIZE, classNames: { label: classes.chip } },
         Input: { classNames: { wrapper: classes.input } },
         InputWrapper: {
             defaultProps: { inputWrapperOrder: DESCRIPTION_BELOW_INPUT },
@@ -155,8 +154,8 @@ export const theme = createTheme({
             defaultProps: CHOICE_PROPS,
             classNames: { radio: classes.choice, label: classes.choiceLabel },
         },
+        RadioIndicator: { classNames: { indicator: classes.choiceIndicator } },
         Select: MEDIUM_SIZE,
-        Switch: MEDIUM_SIZE,
         Table: {
             defaultProps: { verticalSpacing: 'sm', borderColor: 'var(--wp-divider)' },
             classNames: { th: classes.tableHeading },
