@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES } from '@waypost/common';
+import { COLLECTION_NAMES, EDITING_PATHS } from '@waypost/common';
 import type { Page } from 'playwright-core';
 
 import { getStaffLogin } from '../../dev/api/staffLogins';
@@ -271,4 +271,26 @@ describe('border waits', () => {
         await page.getByText('Arrival 40 min').waitFor();
         expect(await page.getByLabel('Arrival minutes at BBB').inputValue()).toBe('25');
     });
+});
+
+it.each([
+    ['phrases', 'Phrase (English)'],
+    ['customs', 'What to do (English)'],
+    ['emergency-numbers', 'Country (English)'],
+    ['featured-districts', 'Tagline (English)'],
+    ['attractions', 'Title (English)'],
+    ['first-aid', 'Step 2 (English)'],
+    ['safety-guides', 'Point 2 (English)'],
+] as const)('changes nothing but the typed text in an item of %s', async (name, label) => {
+    const editor = await office.api.logIn('editor');
+    const [{ item }] = (await editor.get(EDITING_PATHS.getItemsPath(name))).body.items;
+    const page = await office.openPage('editor', `/content/${name}/items/${item.id}`);
+    const input = page.getByLabel(label).first();
+
+    await input.fill(`${await input.inputValue()}†`);
+    await saveItem(page);
+
+    const { body } = await editor.get(EDITING_PATHS.getItemPath(name, item.id));
+    const [textBefore, textAfter] = JSON.stringify(body.item).split('†');
+    expect(JSON.parse(`${textBefore}${textAfter}`)).toEqual(item);
 });

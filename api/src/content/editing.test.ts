@@ -127,6 +127,14 @@ describe('items', () => {
         expect(body.items.map(({ item }) => item.id)).toEqual(expectedIds);
     });
 
+    it('finds a phrase by the name of its language', async () => {
+        const { body } = await editor
+            .get(EDITING_PATHS.getItemsPath('phrases'))
+            .query({ search: 'korean ambulance' });
+
+        expect(body.items).toMatchObject([{ item: { languageCode: 'ko' } }]);
+    });
+
     it('returns a page with the total count', async () => {
         await addItem('facilities', { ...CLINIC, id: 'a' });
         await addItem('facilities', { ...CLINIC, id: 'b' });

@@ -1,4 +1,9 @@
-import { findTitleText, localizeText } from '@waypost/common';
+import {
+    findTitleText,
+    localizeText,
+    PHRASE_LANGUAGE_NAMES,
+    type PhraseLanguageCode,
+} from '@waypost/common';
 
 import { fillSimplifiedChinese } from './simplifiedChinese';
 
@@ -39,5 +44,6 @@ function listStrings(value: unknown): string[] {
 }
 
 export function createSearchText(item: ContentItem): string {
-    return normalizeSearchText(listStrings(fillSimplifiedChinese(item)).join(' '));
+    const languageName = PHRASE_LANGUAGE_NAMES[item.languageCode as PhraseLanguageCode];
+    return normalizeSearchText(listStrings([fillSimplifiedChinese(item), languageName]).join(' '));
 }

@@ -3,3 +3,4 @@ export * from './editingPaths';
 export * from './import.schema';
 export * from './itemDraft';
 export * from './itemFields';
+export * from './phraseLanguageNames';

@@ -1,4 +1,4 @@
-import type { CollectionName, PhraseLanguageCode } from '@waypost/common';
+import { PHRASE_LANGUAGE_NAMES, type CollectionName } from '@waypost/common';
 
 import { formatIdentifier } from '../formatText';
 
@@ -69,29 +69,6 @@ const FIELD_WORDING: Record<string, FieldWording> = {
     tagline: { hint: 'One line under the name.' },
     translation: { hint: 'What the app shows and speaks to a local person.' },
     updatedAt: { label: 'Reported' },
-};
-
-const PHRASE_LANGUAGE_NAMES: Record<PhraseLanguageCode, string> = {
-    ja: 'Japanese',
-    ko: 'Korean',
-    th: 'Thai',
-    vi: 'Vietnamese',
-    id: 'Indonesian',
-    ms: 'Malay',
-    fil: 'Filipino',
-    hi: 'Hindi',
-    ar: 'Arabic',
-    tr: 'Turkish',
-    ru: 'Russian',
-    fr: 'French',
-    de: 'German',
-    es: 'Spanish',
-    it: 'Italian',
-    pt: 'Portuguese',
-    el: 'Greek',
-    en: 'English',
-    cmn: 'Putonghua',
-    yue: 'Cantonese',
 };
 
 const OPTION_LABELS: Record<string, string> = {

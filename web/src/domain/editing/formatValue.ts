@@ -8,6 +8,7 @@ import {
     type CollectionName,
     type LocalizedText,
     type Path,
+    type StoredEmergencyNumbers,
 } from '@waypost/common';
 
 import { capitalizeText, formatCount, formatDistance } from '../formatText';
@@ -94,5 +95,9 @@ export function summarizeItem(fields: FieldModel[], item: FormValues): string {
         return field.kind === 'number' ? `${field.label}: ${text}` : text;
     });
     const chineseTitle = titleText?.en && titleText['zh-Hant'];
-    return [chineseTitle, ...parts.slice(0, MAX_SUMMARY_FIELD_COUNT)].filter(Boolean).join(' · ');
+    const { numbers = [] } = item as Partial<StoredEmergencyNumbers>;
+    const phones = numbers.map(({ phone }) => phone).join(', ');
+    return [chineseTitle, phones, ...parts.slice(0, MAX_SUMMARY_FIELD_COUNT)]
+        .filter(Boolean)
+        .join(' · ');
 }
