@@ -25,7 +25,7 @@ function mergeContent(base: AlertDraft, edited: AlertDraft, incoming: AlertDraft
 
 /**
  * Returns the revision for an alert that the feed lists, or null if the feed has not changed it.
- * An editor's change is kept until the feed changes the level or issues the alert again.
+ * An editor's change is kept until the feed changes the level or stops listing the alert.
  */
 export function reviseListedAlert(
     current: AlertRevision | null,

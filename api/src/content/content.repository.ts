@@ -14,6 +14,7 @@ import { Clock } from '../gateway/clock';
 import { ContentCollectionEntity } from './interfaces/contentCollection.entity';
 import { ContentItemEntity, type ItemRow } from './interfaces/contentItem.entity';
 import { createSearchText } from './itemText';
+import { mapCooperatively } from './mapCooperatively';
 import { findTrailWaymarks, type Waymarks } from './routeFigures';
 
 export const CONTENT_CHANGE_TOPIC = 'content';
@@ -97,8 +98,8 @@ export class ContentRepository implements OnModuleInit {
                 name,
                 this.clock.getNow(),
                 rows.map((row) => row.item.id),
-                rows.map((row) => JSON.stringify(row.item)),
-                rows.map((row) => createSearchText(row.item)),
+                await mapCooperatively(rows, (row) => JSON.stringify(row.item)),
+                await mapCooperatively(rows, (row) => createSearchText(row.item)),
                 rows.map((row) => row.position),
                 rows.map((row) => row.source),
                 rows.map((row) => row.version),
@@ -137,11 +138,12 @@ export class ContentRepository implements OnModuleInit {
 
     private async refreshTrailWaymarks(manager: EntityManager): Promise<void> {
         const waymarks = await this.loadWaymarks(manager, 'trails');
-        const changedRows = (await this.listRows(manager, 'trails')).flatMap((row) => {
+        const rows = await this.listRows(manager, 'trails');
+        const changedRows = await mapCooperatively(rows, (row) => {
             const trail = row.item as StoredTrail;
             const item = { ...trail, ...findTrailWaymarks(trail.path, waymarks) };
-            return isDeepStrictEqual(item, trail) ? [] : { ...row, item };
+            return isDeepStrictEqual(item, trail) ? [] : [{ ...row, item }];
         });
-        await this.saveRows(manager, 'trails', changedRows);
+        await this.saveRows(manager, 'trails', changedRows.flat());
     }
 }

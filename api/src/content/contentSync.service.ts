@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { COLLECTION_NAMES, type CollectionName } from '@waypost/common';
 import { BUNDLED_CONTENT } from '@waypost/content';
@@ -9,7 +7,7 @@ import { completeItem, type ItemDraft } from './completeItem';
 import { ContentRepository } from './content.repository';
 import type { ContentCollectionEntity } from './interfaces/contentCollection.entity';
 import type { ItemRow } from './interfaces/contentItem.entity';
-import type { ContentItem } from './itemText';
+import { mapCooperatively } from './mapCooperatively';
 import { planSync, type SyncOptions, type SyncPlan } from './planSync';
 
 export interface SyncRequest extends SyncOptions {
@@ -89,15 +87,10 @@ export class ContentSyncService implements OnApplicationBootstrap {
         const storedRows = await this.repository.listRows(manager, name, {});
         const waymarks = await this.repository.loadWaymarks(manager, name);
         const storedItems = new Map(storedRows.map((row) => [row.id, row.item]));
-        const items: ContentItem[] = [];
-        for (const draft of drafts) {
-            items.push(completeItem(name, draft, storedItems.get(draft.id), waymarks));
-            if (draft.path) {
-                // Measuring many lines at once would hold up the process's other requests.
-                await setImmediate();
-            }
-        }
-        const { summary, rowsToWrite } = planSync(storedRows, items, request);
+        const items = await mapCooperatively(drafts, (draft) =>
+            completeItem(name, draft, storedItems.get(draft.id), waymarks),
+        );
+        const { summary, rowsToWrite } = await planSync(storedRows, items, request);
         const attribution = selectAttribution(collection, storedRows, rowsToWrite, request);
         const isAttributionChanged = attribution !== collection.attribution;
         return { name, storedRows, summary, rowsToWrite, attribution, isAttributionChanged };

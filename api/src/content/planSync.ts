@@ -4,6 +4,7 @@ import type { ImportMode, ImportPreview, ItemReference } from '@waypost/common';
 
 import type { ItemRow, ItemSource } from './interfaces/contentItem.entity';
 import { getItemLabel, type ContentItem } from './itemText';
+import { mapCooperatively } from './mapCooperatively';
 
 /** Removing a larger share of a collection suggests incomplete files. */
 const MAX_ROUTINE_REMOVAL_SHARE = 0.2;
@@ -119,12 +120,16 @@ class SyncPlanner implements SyncPlan {
 }
 
 /** Works out how to bring a collection's `rows` in line with `items`. */
-export function planSync(rows: ItemRow[], items: ContentItem[], options: SyncOptions): SyncPlan {
+export async function planSync(
+    rows: ItemRow[],
+    items: ContentItem[],
+    options: SyncOptions,
+): Promise<SyncPlan> {
     const planner = new SyncPlanner(options);
     const rowsById = new Map(rows.map((row) => [row.item.id, row]));
     const firstFreePosition =
         rows.reduce((maximum, row) => Math.max(maximum, row.position), -1) + 1;
-    items.forEach((item, index) => {
+    await mapCooperatively(items, (item, index) => {
         const row = rowsById.get(item.id);
         const mergedPosition = row?.position ?? firstFreePosition + index;
         planner.planItem(item, options.mode === 'replace' ? index : mergedPosition, row);

@@ -1,5 +1,7 @@
 import type { LocalizedText } from '@waypost/common';
 
+import { normalizeName } from './sourceRecord';
+
 /** Model-written. The Simplified name is listed only where conversion would not give it. */
 const CHINESE_NAMES: Record<string, [traditional: string, simplified?: string]> = {
     Adelaide: ['阿德萊德'],
@@ -274,10 +276,10 @@ const CHINESE_NAMES: Record<string, [traditional: string, simplified?: string]> 
     Zagreb: ['薩格勒布'],
 };
 
-/** The Chinese names of cities with a Chinese mission, by English name. */
+/** The Chinese names of cities with a Chinese mission, by normalized English name. */
 export const CITY_NAMES = new Map<string, LocalizedText>(
     Object.entries(CHINESE_NAMES).map(([en, [traditional, simplified]]) => [
-        en,
+        normalizeName(en),
         { 'zh-Hant': traditional, ...(simplified && { 'zh-Hans': simplified }) },
     ]),
 );

@@ -20,6 +20,7 @@ import {
 } from '../content/contentSync.service';
 import type { ItemRow } from '../content/interfaces/contentItem.entity';
 import type { ContentItem } from '../content/itemText';
+import { mapCooperatively } from '../content/mapCooperatively';
 import { createImportError, ImportError } from './importError';
 import type { ParsedImport, ParsedItem } from './parseImportFiles';
 import type { ImportFile } from './readers/readRecords';
@@ -59,6 +60,16 @@ function assertNotSwapped(items: ParsedItem[], storedRows: ItemRow[]): void {
     if (issues.length > 0) {
         throw new ImportError(issues);
     }
+}
+
+async function calculateDigest({ name, rowsToWrite }: PreparedSync): Promise<string> {
+    const hash = createHash('sha256');
+    await mapCooperatively(rowsToWrite, ({ item, version, isRemoved }) => {
+        // Waiting times change by the minute, and an import does not write them.
+        const values = name === 'control-points' ? [item.id, item.name, item.openingHours] : item;
+        hash.update(JSON.stringify([values, version, isRemoved]));
+    });
+    return hash.digest('base64url');
 }
 
 /** Imports the files of one collection, for the back office and for `content:import`. */
@@ -126,13 +137,7 @@ export class ImportService {
             sourceAttribution,
         });
         assertNotSwapped(items, sync.storedRows);
-        const writes = sync.rowsToWrite.map(({ item, version, isRemoved }) => [
-            // Waiting times change by the minute, and an import does not write them.
-            options.name === 'control-points' ? [item.id, item.name, item.openingHours] : item,
-            version,
-            isRemoved,
-        ]);
-        const digest = createHash('sha256').update(JSON.stringify(writes)).digest('base64url');
+        const digest = await calculateDigest(sync);
         const { name: collection, summary, attribution } = sync;
         return { sync, preview: { collection, ...summary, ignoredColumns, attribution, digest } };
     }

@@ -5,9 +5,10 @@ import { Worker } from 'node:worker_threads';
 import { Injectable } from '@nestjs/common';
 import type { CollectionName } from '@waypost/common';
 
+import { mapCooperatively } from '../content/mapCooperatively';
 import type { AdapterOptions } from './adapters/collectionAdapter';
 import { ImportError, type ImportIssue } from './importError';
-import type { ParsedImport } from './parseImportFiles';
+import type { ParsedImport, ParsedItem } from './parseImportFiles';
 import type { ImportFile } from './readers/readRecords';
 
 const WORKER_PATH = path.join(__dirname, 'uploadParser.worker.js');
@@ -18,9 +19,11 @@ export interface ParseRequest {
     options: AdapterOptions;
 }
 
-/** An `ImportError` loses its class between threads, so its fields are sent instead. */
 export type ParseResponse =
-    { parsedImport: ParsedImport } | { issues: ImportIssue[]; issueCount: number };
+    /** Items are sent as JSON, because receiving them as objects is one long blocking step. */
+    | (Omit<ParsedImport, 'items'> & { serializedItems: string[] })
+    /** An `ImportError` would lose its class between threads. */
+    | { issues: ImportIssue[]; issueCount: number };
 
 /** Parses on a worker thread, because a large file would stall tracking uploads for seconds. */
 @Injectable()
@@ -31,6 +34,10 @@ export class UploadParser {
         if ('issues' in response) {
             throw new ImportError(response.issues, response.issueCount);
         }
-        return response.parsedImport;
+        const { serializedItems, ...details } = response;
+        const items = await mapCooperatively(serializedItems, (json): ParsedItem =>
+            JSON.parse(json),
+        );
+        return { ...details, items };
     }
 }

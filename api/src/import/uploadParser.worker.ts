@@ -6,7 +6,8 @@ import type { ParseRequest, ParseResponse } from './uploadParser';
 
 function handleRequest({ name, files, options }: ParseRequest): ParseResponse {
     try {
-        return { parsedImport: parseImportFiles(name, files, options) };
+        const { items, ...details } = parseImportFiles(name, files, options);
+        return { ...details, serializedItems: items.map((item) => JSON.stringify(item)) };
     } catch (error) {
         if (!(error instanceof ImportError)) {
             throw error;

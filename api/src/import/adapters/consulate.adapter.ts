@@ -4,7 +4,7 @@ import { convertToSimplified } from '../../content/simplifiedChinese';
 import { CITY_NAMES } from '../cityNames';
 import { getCountryName } from '../countryNames';
 import { quoteValue } from '../importError';
-import type { SourceRecord } from '../sourceRecord';
+import { normalizeName, type SourceRecord } from '../sourceRecord';
 import type { CollectionAdapter } from './collectionAdapter';
 
 const MISSION_NAME = /^Chinese (Embassy|Consulate-General|Consulate) in ([^(),]+)$/i;
@@ -15,7 +15,9 @@ const MISSION_KINDS: Record<string, string> = {
 };
 
 function translateCity(city: LocalizedText | null): LocalizedText | null {
-    return city?.en && !city['zh-Hant'] ? { ...CITY_NAMES.get(city.en), ...city } : city;
+    return city?.en && !city['zh-Hant']
+        ? { ...CITY_NAMES.get(normalizeName(city.en)), ...city }
+        : city;
 }
 
 /** Translates only the plain pattern, and a consulate only if its name states its own city. */
