@@ -8,6 +8,7 @@ import { LogController, type FastifyReply } from 'fastify';
 import { ApiConfig, type Environment } from '../config/apiConfig';
 import { AppModule } from './app.module';
 import { CoreModule } from './core.module';
+import { acceptEmptyDeleteBody } from './http/emptyBody';
 import { DEFAULT_BODY_LIMIT_BYTES, registerLimits } from './http/limits';
 import {
     createLoggerOptions,
@@ -52,6 +53,7 @@ export async function createApplication({
     const fastify = adapter.getInstance();
     registerRequestLog(fastify);
     registerSecurityHeaders(fastify);
+    acceptEmptyDeleteBody(fastify);
     await registerLimits(fastify, config.server.RATE_LIMIT_PER_MINUTE);
     await fastify.register(fastifyCookie);
     await fastify.register(fastifyMultipart);

@@ -157,6 +157,14 @@ describe('Stop', () => {
         );
     });
 
+    it('succeeds for a client that sends a JSON content type without a body', async () => {
+        const { sessionId } = await startTracking(api);
+
+        const response = await api.request().delete(`/tracking/sessions/${sessionId}`).type('json');
+
+        expect(response.status).toBe(204);
+    });
+
     it('succeeds when it is retried', async () => {
         const client = await startTracking(api);
         await client.stop();
