@@ -46,6 +46,14 @@ describe('calculateSessionAges', () => {
         expect(ages).toMatchObject({ contactAgeMs: 5000, positionAgeMs: null });
     });
 
+    it('counts the age of a position with a future time from its upload', () => {
+        const session = createSession({ points: [createPoint(60)] });
+
+        const ages = calculateSessionAges(session, START_MS + 20 * MINUTE_MS);
+
+        expect(ages.positionAgeMs).toBe(20 * MINUTE_MS);
+    });
+
     it('tells an old position from a recent contact', () => {
         const session = createSession({ points: [createPoint(-20)] });
 

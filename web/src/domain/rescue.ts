@@ -43,8 +43,9 @@ export interface SessionAges {
 
 export function calculateSessionAges(session: RescueSession, serverNowMs: number): SessionAges {
     const lastPoint = session.points.at(-1);
-    const positionAgeMs = lastPoint ? serverNowMs - lastPoint.t : null;
     const contactAgeMs = serverNowMs - Date.parse(session.lastUploadAt ?? session.startedAt);
+    // Without `clientSentAt`, a fast clock is not corrected; no position is newer than its upload.
+    const positionAgeMs = lastPoint ? Math.max(serverNowMs - lastPoint.t, contactAgeMs) : null;
     const plannedReturnAt = session.tripPlan?.plannedReturnAt;
     return {
         positionAgeMs,
