@@ -105,14 +105,43 @@ describe('accounts', () => {
         expect(await readTitle(newPage)).toBe('Find a hiker');
     });
 
+    async function chooseAccountAction(email: string, action: string, confirmLabel: string) {
+        const page = await office.openPage('admin', '/accounts');
+        await clickButton(page, `Manage ${email}`);
+        await page.getByRole('menuitem', { name: action }).click();
+        await clickButton(page, confirmLabel);
+        return page;
+    }
+
+    it('takes the rescue search from a signed-in rescuer whose role changes', async () => {
+        const login = await createAccount('moved@waypost.test', 'rescuer');
+        const rescuerPage = await openSignedInPage(login);
+
+        const adminPage = await chooseAccountAction(login.email, 'role to Editor', 'Change role');
+        await adminPage.getByText(`Updated ${login.email}`).waitFor();
+
+        const response = await rescuerPage.request.post('/rescue/searches', {
+            data: { phone: '91234567', reason: 'Reported missing' },
+        });
+        expect(response.status()).toBe(403);
+    });
+
+    it('gives a reset account a new password that signs in', async () => {
+        const login = await createAccount('reset@waypost.test', 'rescuer');
+
+        const adminPage = await chooseAccountAction(login.email, 'Reset password', 'Reset');
+        const password = await readText(adminPage.getByRole('group', { name: 'password' }));
+
+        expect(await readTitle(await openSignedInPage({ ...login, password }))).toBe(
+            'Find a hiker',
+        );
+    });
+
     it('ends the session of a disabled account at its next request', async () => {
         const login = await createAccount('disabled@waypost.test', 'rescuer');
         const rescuerPage = await openSignedInPage(login);
-        const adminPage = await office.openPage('admin', '/accounts');
 
-        await clickButton(adminPage, `Manage ${login.email}`);
-        await adminPage.getByRole('menuitem', { name: 'Disable account' }).click();
-        await clickButton(adminPage, 'Disable');
+        const adminPage = await chooseAccountAction(login.email, 'Disable account', 'Disable');
         await adminPage.getByText('Disabled', { exact: true }).waitFor();
         await rescuerPage.getByLabel('Mobile number').fill('91234567');
         await rescuerPage.getByLabel('Reason').fill('Reported missing');
