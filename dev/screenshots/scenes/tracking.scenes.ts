@@ -121,6 +121,18 @@ export const scenes: Scene[] = [
         prepare: (driver) => driver.setPermissions('blocked'),
         run: (driver) => submitNumber(driver),
     },
+    {
+        name: 'storage-unreadable',
+        prepare: (driver) =>
+            driver.page.evaluate(() => {
+                // Only tracking's value fails, because the variant's settings must be stored.
+                const storage = window.waypost.gateways.keyValueStorage;
+                const getItem = storage.getItem.bind(storage);
+                storage.getItem = (key) =>
+                    key === 'tracking' ? Promise.reject(new Error('read failed')) : getItem(key);
+            }),
+        run: openTracking,
+    },
     ...Object.entries(PERMITTED_SCENES).map(([name, run]) => ({
         name,
         prepare: allowEverything,

@@ -5,6 +5,7 @@ import {
     type TrackingPoint,
 } from '@waypost/common';
 import type { Page } from 'playwright-core';
+import { DataSource } from 'typeorm';
 
 import type { OfficeScene } from '../officeScene';
 
@@ -88,6 +89,16 @@ export const scenes: OfficeScene[] = [
         await page.clock.setSystemTime(Date.now() + 40 * MINUTE_MS);
         await page.getByRole('button', { name: 'Refresh' }).click();
         await page.getByText('No contact for').waitFor();
+    }),
+    createScene('expired', async (page, api) => {
+        const phone = '50000004';
+        await uploadHike(page, { phone, progress: 0.6, batteryPercent: 15, returnInMs: -HOUR_MS });
+        await api.application.get(DataSource).query(
+            `UPDATE tracking_session SET expires_at = now(), retained_until = now() + interval '7 d'
+            WHERE phone = $1`,
+            [phone],
+        );
+        await searchNumber(page, phone);
     }),
     createScene('two-sessions', async (page) => {
         const hike = { phone: '50000003', batteryPercent: 80, returnInMs: HOUR_MS };
