@@ -10,9 +10,15 @@ const POST = { id: 'H003', lat: 22.2777477, lng: 114.1447474 };
 const SOUTH_OF_POST = { lat: POST.lat - 0.0004, lng: POST.lng, accuracyM: 6 };
 const SHENZHEN = { lat: 22.547, lng: 114.118 };
 
+/** The tab navigator ends its transition on a real 32 ms timer. */
+async function openTab(name: string) {
+    await pressControl(name, 'tab');
+    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 async function openSos(phone: TestPhone) {
     const app = await renderApp(phone);
-    await pressControl('SOS', 'tab');
+    await openTab('SOS');
     return {
         ...app,
         phone,
@@ -104,7 +110,7 @@ describe('Whistle', () => {
         await startSignal(/^Whistle/, /^Six blasts/);
         await startSignal(/^Flashlight/, /^Steady light/);
         expect(phone.gateways.audio.listPlayingSounds()).toEqual(['whistleBlasts']);
-        await pressControl('More', 'tab');
+        await openTab('More');
 
         await pressControl('Stop whistle');
 
@@ -186,6 +192,19 @@ describe('Position', () => {
         ]) {
             expect(screen.getByText(text)).toBeVisible();
         }
+    });
+
+    it('shows the last known fix without waiting for the receiver', async () => {
+        const phone = new TestPhone();
+        phone.environment.permissions.setAllStatuses('granted');
+        await phone.gateways.location.setPosition(SOUTH_OF_POST);
+        await phone.environment.clock.skip(25 * MINUTE_MS);
+        phone.gateways.location.hasSignal = false;
+        const app = await openSos(phone);
+
+        await app.advanceClock(0);
+
+        expect(screen.getByText('Last position, 25 min ago')).toBeVisible();
     });
 
     it('leads with the residents’ hotline in Shenzhen and keeps 999', async () => {
