@@ -1,1 +1,3 @@
-export {};
+export * from './analytics.schema';
+export * from './eventNames';
+export * from './hongKongDay';

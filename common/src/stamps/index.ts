@@ -1,1 +1,3 @@
-export {};
+export * from './giftCode';
+export * from './redemption.schema';
+export * from './stampSpots';

@@ -41,6 +41,9 @@ const ACTION_NAMES: Record<string, string> = {
     'content.import': 'Imported files',
     'content.reportMinutes': 'Reported border waits',
     'content.updateAttribution': 'Changed a credit',
+    'redemption.redeem': 'Redeemed a gift code',
+    'redemption.refuseUsed': 'Entered a used gift code',
+    'redemption.refuseUnknown': 'Entered an unknown gift code',
 };
 
 export const ACTION_FILTERS = [
