@@ -21,6 +21,19 @@ export function App({ services, viewGateways, navigationRef }: AppProps): ReactE
         return clock.setTimer(() => system.hideSplashScreen(), SPLASH_SCREEN_TIMEOUT_MS);
     }, [services]);
 
+    useEffect(() => {
+        let previousRouteKey: string | undefined;
+        function countScreenView(): void {
+            const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+            if (route && route.key !== previousRouteKey) {
+                previousRouteKey = route.key;
+                services.analytics.countScreenView(route.name);
+            }
+        }
+        countScreenView();
+        return navigationRef.addListener('state', countScreenView);
+    }, [navigationRef, services]);
+
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>

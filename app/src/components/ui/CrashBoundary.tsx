@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createCallUrl, EMERGENCY_NUMBER } from '../../domain/links';
-import { useGateways } from '../../providers/ServicesProvider';
+import { useGateways, useServices } from '../../providers/ServicesProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { useScreenStyles } from './style';
@@ -36,5 +36,13 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 export function CrashBoundary({ children }: PropsWithChildren): ReactElement {
-    return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+    const { analytics } = useServices();
+    return (
+        <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={() => analytics.countEvent('error.screenCrash')}
+        >
+            {children}
+        </ErrorBoundary>
+    );
 }

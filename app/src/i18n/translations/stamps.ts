@@ -1,3 +1,115 @@
 import { defineTranslations } from '../defineTranslations';
 
-export const stamps = defineTranslations({});
+export const stamps = defineTranslations({
+    title: ['Stamp card', '集印卡', '集章卡'],
+    summary: ['Collect every stamp for a gift', '集齊印章，換領禮物', '集齐印章，兑换礼品'],
+    progress: [
+        '{{collectedCount}} of {{totalCount}} stamps',
+        '已集 {{collectedCount}}／{{totalCount}} 個印章',
+        '已集 {{collectedCount}}／{{totalCount}} 枚印章',
+    ],
+    instructions: [
+        'Get within {{radiusM}} m of a spot to collect its stamp, even offline. A full card earns a gift.',
+        '走到景點 {{radiusM}} 米範圍內即可蓋印，離線亦可。集齊可換領禮物。',
+        '走到景点 {{radiusM}} 米范围内即可盖章，离线也可以。集齐可兑换礼品。',
+    ],
+    emptyTitle: ['No stamps at the moment', '暫時未有印章', '暂时没有印章'],
+    emptyMessage: [
+        'Pull down to check for new spots.',
+        '向下拉以查看有否新景點。',
+        '下拉查看是否有新景点。',
+    ],
+    locationReason: [
+        'Your precise location shows that you are at a spot. The stamp card never sends it anywhere.',
+        '需要精確位置以確認你身處景點。集印卡不會傳送你的位置。',
+        '需要精确位置来确认你已到达景点。集章卡不会发送你的位置。',
+    ],
+    collect: ['Collect stamp', '蓋印', '盖章'],
+    collected: ['Collected', '已蓋印', '已盖章'],
+    notCollected: ['Not collected', '未蓋印', '未盖章'],
+    collectedAt: ['Collected {{time}}', '已於 {{time}} 蓋印', '已于 {{time}} 盖章'],
+    arrivedAt: ['You’re at {{title}}', '你已到達{{title}}', '你已到达{{title}}'],
+    justCollected: ['Stamp collected!', '蓋印成功！', '盖章成功！'],
+    remaining_one: ['One more to go.', '只差 {{count}} 個。', '只差 {{count}} 枚。'],
+    remaining_other: ['{{count}} more to go.', '還差 {{count}} 個。', '还差 {{count}} 枚。'],
+    complete: ['Your card is complete', '你已集齊所有印章', '你已集齐所有印章'],
+    saveFailedTitle: ['The stamp wasn’t saved', '未能儲存印章', '未能保存印章'],
+    saveFailedMessage: [
+        'Free some space on your phone and try again.',
+        '請騰出手機儲存空間後再試。',
+        '请清理手机存储空间后重试。',
+    ],
+    readFailed: ['Your stamps couldn’t be read', '未能讀取你的印章', '未能读取你的印章'],
+    'verdict.valid.title': ['You’re here', '你已到達', '你已到达'],
+    'verdict.valid.message': [
+        'This stamp is ready to collect.',
+        '現在可以蓋印。',
+        '现在可以盖章。',
+    ],
+    'verdict.tooFar.title': [
+        '{{distance}} to the {{direction}}',
+        '在{{direction}}方 {{distance}}',
+        '在{{direction}}方 {{distance}}',
+    ],
+    'verdict.tooFar.message': [
+        'Get within {{radiusM}} m to collect this stamp.',
+        '走到 {{radiusM}} 米範圍內即可蓋印。',
+        '走到 {{radiusM}} 米范围内即可盖章。',
+    ],
+    'verdict.missing.title': ['Finding your position', '正在定位', '正在定位'],
+    'verdict.missing.message': [
+        'This is quickest under open sky.',
+        '在空曠地方定位會較快。',
+        '在开阔处定位更快。',
+    ],
+    'verdict.stale.title': ['Your position is out of date', '位置已過時', '位置已过时'],
+    'verdict.stale.message': [
+        'Move into the open and try again. Check that your phone sets its time automatically.',
+        '請到空曠地方再試，並確認手機已自動設定時間。',
+        '请到开阔处重试，并确认手机已自动设置时间。',
+    ],
+    'verdict.inaccurate.title': [
+        'Your position isn’t accurate enough',
+        '定位未夠準確',
+        '定位不够准确',
+    ],
+    'verdict.inaccurate.message': [
+        'Step away from buildings and trees, and wait a moment.',
+        '請遠離建築物和樹木，稍等片刻。',
+        '请远离建筑物和树木，稍等片刻。',
+    ],
+    'verdict.mocked.title': [
+        'Your location is simulated',
+        '你正使用模擬位置',
+        '你正在使用模拟位置',
+    ],
+    'verdict.mocked.message': [
+        'Turn off the mock location app to collect stamps.',
+        '請關閉模擬位置應用程式後再蓋印。',
+        '请关闭模拟位置应用后再盖章。',
+    ],
+    'gift.ready': ['Your gift is ready', '可以換領禮物了', '可以兑换礼品了'],
+    'gift.qrCode': ['QR code for your gift', '換領禮物二維碼', '礼品兑换二维码'],
+    'gift.instructions': [
+        'Show this at the gift counter. It works offline and only once, so don’t share it.',
+        '請在禮物換領處出示。此碼可離線使用，只限換領一次，請勿分享。',
+        '请在礼品兑换处出示。此码可离线使用，仅限兑换一次，请勿分享。',
+    ],
+    'gift.pending': ['Getting your gift code…', '正在取得換領碼…', '正在获取兑换码…'],
+    'gift.failedTitle': [
+        'Card complete! Your code is on its way',
+        '已集齊！尚待取得換領碼',
+        '已集齐！尚待获取兑换码',
+    ],
+    'gift.failedMessage': [
+        'We couldn’t get your gift code yet. It needs a connection once. Your stamps are safe.',
+        '暫時未能取得換領碼，需要連線一次。你的印章已妥善保存。',
+        '暂时未能获取兑换码，需要联网一次。你的印章已妥善保存。',
+    ],
+    'gift.redeemed': ['Gift redeemed', '已換領禮物', '已兑换礼品'],
+    'gift.redeemedAt': [
+        'Code {{code}} was used at {{time}}. Thanks for exploring!',
+        '換領碼 {{code}} 已於 {{time}} 使用。多謝參與！',
+        '兑换码 {{code}} 已于 {{time}} 使用。感谢参与！',
+    ],
+});
