@@ -9,9 +9,9 @@ import { useNow } from '../../providers/useNow';
 import { AppText, Banner, Card } from '../ui';
 import { useStyles } from './style';
 
-const QR_CODE_SIZE = 232;
+const QR_CODE_SIZE = 248;
 /** Scanners need four blank modules around the symbol. */
-const QUIET_ZONE = 40;
+const QUIET_ZONE = 48;
 
 export function GiftCard({ gift: { code, redeemedAt } }: { gift: Gift }): ReactElement {
     const { t } = useTranslation('stamps');
