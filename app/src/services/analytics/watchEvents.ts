@@ -7,6 +7,8 @@ import type { LocationService } from '../location/location.service';
 import type { PushService } from '../push/push.service';
 import type { RecordingService } from '../recording/recording.service';
 import type { FlashlightService } from '../sos/flashlight.service';
+import type { SosService } from '../sos/sos.service';
+import type { WhistleService } from '../sos/whistle.service';
 import type { StampService } from '../stamps/stamp.service';
 import type { TrackingService } from '../tracking/tracking.service';
 
@@ -17,8 +19,10 @@ export interface EventSources {
     locationService: LocationService;
     pushService: PushService;
     recording: RecordingService;
+    sos: SosService;
     stamps: StampService;
     tracking: TrackingService;
+    whistle: WhistleService;
 }
 
 /** Reports an event each time that its condition becomes true. Only the name leaves this file. */
@@ -46,13 +50,19 @@ export function watchEvents(sources: EventSources, onEvent: (name: EventName) =>
     }
 
     const { content, flashlight, journal, locationService, pushService } = sources;
-    const { recording, stamps, tracking } = sources;
+    const { recording, sos, stamps, tracking, whistle } = sources;
 
     watchCondition(tracking, 'tracking.start', ({ status }) => status === 'active');
     watchCondition(tracking, 'tracking.stop', ({ status }) => status === 'stopped');
     watchCondition(tracking, 'tracking.expire', ({ status }) => status === 'expired');
     watchCondition(recording, 'recording.start', ({ activity }) => activity !== null);
     watchCondition(recording, 'recording.end', ({ activity }) => activity === null);
+    watchState(
+        sos,
+        'sos.safetyCheck',
+        (current, previous) => current.lastCheck !== previous.lastCheck,
+    );
+    watchCondition(whistle, 'sos.whistle', ({ isOn }) => isOn);
     watchCondition(flashlight, 'sos.flashlight', ({ source }) => source !== null);
     watchCondition(stamps, 'stamps.receiveCode', ({ gift }) => gift !== null);
     watchState(
@@ -69,6 +79,11 @@ export function watchEvents(sources: EventSources, onEvent: (name: EventName) =>
     watchCondition(journal, 'error.journalRead', ({ status }) => status === 'failed');
     watchCondition(locationService, 'error.locationUpdates', (state) => state.hasUpdateFailure);
     watchCondition(pushService, 'error.pushRegistration', (state) => state.hasRegistrationFailed);
+    watchCondition(
+        sos,
+        'error.safetyCheck',
+        (state) => state.lastCheck?.isComposerOpened === false,
+    );
     watchCondition(content, 'error.contentRefresh', (collections) =>
         Object.values(collections).some(({ status }) => status === 'failed'),
     );

@@ -1,4 +1,6 @@
+import jsQR from 'jsqr';
 import type { Browser } from 'playwright-core';
+import sharp from 'sharp';
 
 import { ALERT_POLL_INTERVAL_MS } from '../../app/src/services/alerts/alert.service';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/api/database';
@@ -8,8 +10,9 @@ import { launchChromium } from '../../dev/browser/launchChromium';
 import { openBackOffice } from '../../dev/browser/openBackOffice';
 import { buildPreview, servePreview, type PreviewServer } from '../../dev/preview/servePreview';
 import { PhoneDriver } from '../../dev/screenshots/phoneDriver';
+import { collectStamps } from '../../dev/screenshots/scenes/stamps.scenes';
 import { VARIANTS } from '../../dev/screenshots/variants';
-import { clickButton } from '../support/backOffice';
+import { clickButton, readText } from '../support/backOffice';
 
 const BUILD_TIMEOUT_MS = 300_000;
 const TITLE = 'Flooding at Tai O';
@@ -82,4 +85,29 @@ it('shows a published alert in the app without a refresh, and removes it after w
 
     await alertRow.waitFor({ state: 'detached' });
     expect(await alertRow.count()).toBe(0);
+});
+
+async function decodeQrCode(screenshot: Buffer) {
+    const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+    return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })?.data;
+}
+
+it("redeems the QR code in a screenshot of a complete stamp card once, in the app's dark theme", async () => {
+    const phone = await launchPhone();
+    await phone.page.emulateMedia({ colorScheme: 'dark' });
+    await collectStamps(phone);
+    await phone.navigate('StampCard');
+    await phone.page.getByRole('img', { name: 'QR code for your gift' }).waitFor();
+    const payload = await decodeQrCode(await phone.page.screenshot());
+    const office = await openBackOffice({ browser, apiUrl: api.url, role: 'redemptionClerk' });
+    await office.getByLabel('Gift code').waitFor();
+    const result = office.getByRole('region', { name: 'Result' });
+
+    await office.keyboard.type(`${payload}\n`);
+    expect(await readText(result)).toContain('Redeemed now');
+
+    // The scanner's text must reach the field wherever the clerk has clicked.
+    await result.click();
+    await office.keyboard.type(`${payload}\n`);
+    expect(await readText(result.filter({ hasText: 'Already redeemed' }))).toContain('by you');
 });
