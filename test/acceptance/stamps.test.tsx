@@ -96,6 +96,7 @@ describe('privacy', () => {
         await pressControl('Clear cache');
         app.unmount();
         await phone.restart();
+        await phone.services.journal.loadSummaries();
 
         expect(await phone.services.content.getCacheSizeBytes()).toBe(0);
         expect(Object.values(expectedData).map((items) => items.length)).toEqual([1, 1, 1, 1, 1]);

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../app/src/domain/time';
 import { ExpoHttpGateway } from '../../app/src/gateways/expo/http.expo';
 import { createSafetyMessage } from '../../app/src/services/sos/safetyMessage';
 import { waitUntil } from '../../dev/api/waitUntil';
+import { createFix } from '../../dev/gateways/location.fake';
 import { TRAILHEAD } from '../fixtures/tracking';
 import { ApiHiker } from '../support/apiHiker';
 import { setUpTestApi } from '../support/testApi';
@@ -33,7 +34,7 @@ async function hikeWithFailedUpload() {
 /** The messages app opens for the first check, and not for the second. */
 async function sendSafetyChecks() {
     const { services, gateways } = hiker.phone;
-    const fix = gateways.location.createFix(TRAILHEAD);
+    const fix = createFix({ ...TRAILHEAD, t: gateways.clock.getTimeMs() });
     safetyMessage = createSafetyMessage(
         'help',
         createPositionReport(fix, [], fix.t),
