@@ -1,3 +1,0 @@
-import type { CameraGateway } from '../camera.gateway';
-
-export class ExpoCameraGateway implements CameraGateway {}
