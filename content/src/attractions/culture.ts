@@ -143,7 +143,7 @@ export const CULTURE = defineList('culture', [
         title: defineText('Residence of Ip Ting-sz', '葉定仕故居', '叶定仕故居'),
         body: defineText(
             'The former home of Ip Ting-sz is a declared monument at the northern edge of Hong Kong. It is close to the boundary, so check that your route stays outside the closed area.',
-            '葉定仕的故居位於香港北端，屬法定古蹟。這裡鄰近邊界，出發前請確認路線不經禁區。',
+            '葉定仕的故居位於香港北端，屬法定古蹟。這裏鄰近邊界，出發前請確認路線不經禁區。',
             '叶定仕的故居位于香港北端，属法定古迹。这里邻近边界，出发前请确认路线不经禁区。',
         ),
         locationName: LOCATION_NAMES.linMaHang,

@@ -38,7 +38,7 @@ export const SIGHTS = defineList('sights', [
         title: defineText('Salmon Houses', '三文魚屋', '三文鱼屋'),
         body: defineText(
             'The coloured walls of Sha Tau Kok Chuen gave this housing estate its nickname. It is a short stroll from the post office. People live here, so enjoy the colours quietly from the street.',
-            '沙頭角邨的彩色外牆，為屋邨贏得這個別名，由郵政局走幾步便到。這裡是民居，請在街上靜靜欣賞。',
+            '沙頭角邨的彩色外牆，為屋邨贏得這個別名，由郵政局走幾步便到。這裏是民居，請在街上靜靜欣賞。',
             '沙头角邨的彩色外墙，为屋邨赢得这个别名，从邮政局走几步就到。这里是民居，请在街上静静欣赏。',
         ),
         locationName: LOCATION_NAMES.shaTauKok,
@@ -128,7 +128,7 @@ export const SIGHTS = defineList('sights', [
         title: defineText('Fung Ying Seen Koon', '蓬瀛仙館', '蓬瀛仙馆'),
         body: defineText(
             'A Taoist temple in Fanling and a calm start to a day in the district. People come here to worship, so give them room. Po Sang Yuen Bee Farm is about 200 metres to the west.',
-            '粉嶺的道觀，適合以平靜心情展開北區一日遊。這裡是宗教場所，請尊重參拜人士。寶生園養蜂場在西面約 200 米。',
+            '粉嶺的道觀，適合以平靜心情展開北區一日遊。這裏是宗教場所，請尊重參拜人士。寶生園養蜂場在西面約 200 米。',
             '粉岭的道观，适合以平静心情开始北区一日游。这里是宗教场所，请尊重参拜人士。宝生园养蜂场在西面约 200 米。',
         ),
         locationName: LOCATION_NAMES.fanling,

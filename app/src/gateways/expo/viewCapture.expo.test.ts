@@ -15,3 +15,11 @@ it.each(['/tmp/image.png', 'file:///tmp/image.png'])(
         expect(fileUri).toBe('file:///tmp/image.png');
     },
 );
+
+it('captures a JPEG on request', async () => {
+    jest.mocked(captureRef).mockResolvedValue('file:///tmp/image.jpg');
+
+    await new ExpoViewCaptureGateway().captureView({} as View, 'jpg');
+
+    expect(captureRef).toHaveBeenLastCalledWith({}, expect.objectContaining({ format: 'jpg' }));
+});

@@ -44,7 +44,7 @@ export const guide = defineTranslations({
         '此地点无需禁区许可证',
     ],
     'stamp.short': ['Stamp spot', '集印點', '集章点'],
-    'stamp.title': ['Collect a stamp here', '在這裡收集印章', '在这里收集印章'],
+    'stamp.title': ['Collect a stamp here', '在這裏收集印章', '在这里收集印章'],
     'stamp.open': ['Open the stamp card', '開啟集印卡', '打开集章卡'],
     'camera.title': ['AR camera', 'AR 相機', 'AR 相机'],
     'camera.summary': [
