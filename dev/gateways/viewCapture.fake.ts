@@ -1,7 +1,7 @@
-import { toPng } from 'html-to-image';
+import { toJpeg, toPng } from 'html-to-image';
 import type { View } from 'react-native';
 
-import type { ViewCaptureGateway } from '../../app/src/gateways/viewCapture.gateway';
+import type { ImageFormat, ViewCaptureGateway } from '../../app/src/gateways/viewCapture.gateway';
 import type { FakeEnvironment } from './fakeEnvironment';
 
 /** In the browser preview this draws the view; elsewhere it only records the request. */
@@ -10,11 +10,12 @@ export class FakeViewCaptureGateway implements ViewCaptureGateway {
 
     constructor(private readonly environment: FakeEnvironment) {}
 
-    async captureView(view: View): Promise<string> {
+    async captureView(view: View, format: ImageFormat = 'png'): Promise<string> {
         this.environment.disk.assertHasSpace();
         this.capturedViews.push(view);
-        return typeof HTMLElement !== 'undefined' && view instanceof HTMLElement
-            ? toPng(view, { pixelRatio: 3 })
-            : `file:///cache/capture-${this.capturedViews.length}.png`;
+        if (typeof HTMLElement !== 'undefined' && view instanceof HTMLElement) {
+            return format === 'png' ? toPng(view, { pixelRatio: 3 }) : toJpeg(view);
+        }
+        return `file:///cache/capture-${this.capturedViews.length}.${format}`;
     }
 }

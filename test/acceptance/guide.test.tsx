@@ -215,7 +215,7 @@ describe('saving', () => {
 
         await pressControl('Save');
 
-        expect(phone.gateways.mediaLibrary.savedUris).toEqual(['file:///cache/capture-1.png']);
+        expect(phone.gateways.mediaLibrary.savedUris).toEqual(['file:///cache/capture-1.jpg']);
         expect(viewGateways.camera.deletedPhotos).toHaveLength(1);
     });
 

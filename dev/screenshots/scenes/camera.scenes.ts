@@ -40,10 +40,11 @@ export const scenes: Scene[] = [
     }),
     createScene('nearby', (driver) => openNearby(driver, 325)),
     createScene('nearby-turn', (driver) => openNearby(driver, 165)),
-    createScene('nearby-location-denied', async (driver) => {
-        await driver.setPermissions('blocked', ['location']);
-        await openFilter(driver, 'nearby');
-    }),
+    {
+        name: 'nearby-without-location',
+        prepare: (driver) => driver.setPermissions('granted', ['camera']),
+        run: (driver) => openFilter(driver, 'nearby'),
+    },
     createScene('review', async (driver) => {
         await openNearby(driver, 325);
         await driver.tap('guide:camera.takePhoto');

@@ -111,7 +111,7 @@ export function drawWetlandFrame(): Shape {
         placeShape(BEE, 216, 62, 1.5, -15),
         placeShape(reed, 14, 370, 1.3, -3),
         placeShape(reed, 30, 370, 1, 7),
-        placeShape(EGRET, 246, 300, 2.6),
+        placeShape(EGRET, 232, 300, 2.6),
         fillPath('green', 'M0 346q70-12 150 4t150-4v54H0Z'),
         placeShape(LOTUS, 62, 344, 2),
     ];

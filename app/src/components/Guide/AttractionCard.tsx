@@ -76,7 +76,7 @@ export function AttractionCard({ attraction, variant }: AttractionCardProps): Re
                     />
                 )}
                 {attraction.hasStamp && (
-                    <StatusLine icon="postage-stamp" label={t('stamp.short')} color="link" />
+                    <StatusLine icon="stamper" label={t('stamp.short')} color="link" />
                 )}
             </View>
         </Touchable>

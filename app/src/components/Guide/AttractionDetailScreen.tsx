@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MapPin } from '../../domain/map/mapPin';
+import { useCollection } from '../../providers/useCollection';
 import { RouteMap } from '../Map/RouteMap';
 import {
     AppText,
@@ -22,18 +22,14 @@ import {
 import { GuidePicture } from './GuidePicture';
 import { PermitNotice } from './PermitNotice';
 import { useStyles } from './style';
-import { useAttraction } from './useAttraction';
+import { useAttractionPins } from './useAttractionPins';
 
-interface AttractionDetailsProps {
-    attraction: Attraction;
-    pins: MapPin[];
-}
-
-function AttractionDetails({ attraction, pins }: AttractionDetailsProps): ReactElement {
+function AttractionDetails({ attraction }: { attraction: Attraction }): ReactElement {
     const { t } = useTranslation('guide');
     const styles = useStyles();
     const layout = useLayoutStyles();
     const navigation = useNavigation();
+    const pinProps = useAttractionPins(useCollection('attractions').items, attraction.id);
     return (
         <>
             <GuidePicture item={attraction} style={styles.detailPicture} />
@@ -55,7 +51,7 @@ function AttractionDetails({ attraction, pins }: AttractionDetailsProps): ReactE
             {attraction.hasStamp && (
                 <RowGroup>
                     <ListRow
-                        icon="postage-stamp"
+                        icon="stamper"
                         title={t('stamp.title')}
                         subtitle={t('stamp.open')}
                         onPress={() => navigation.navigate('StampCard')}
@@ -64,7 +60,7 @@ function AttractionDetails({ attraction, pins }: AttractionDetailsProps): ReactE
             )}
             <View style={styles.mapPreview}>
                 <RouteMap
-                    pins={pins}
+                    {...pinProps}
                     onExpand={() =>
                         navigation.navigate('AttractionMap', { attractionId: attraction.id })
                     }
@@ -78,7 +74,8 @@ export function AttractionDetailScreen({ route }: ScreenProps<'AttractionDetail'
     const { t } = useTranslation(['guide', 'common']);
     const navigation = useNavigation();
     const { openMaps } = useLinks();
-    const { collection, attraction, pins } = useAttraction(route.params.attractionId);
+    const collection = useCollection('attractions');
+    const attraction = collection.items.find(({ id }) => id === route.params.attractionId);
     return (
         <Screen
             title={
@@ -99,7 +96,7 @@ export function AttractionDetailScreen({ route }: ScreenProps<'AttractionDetail'
             <ResourceView resource={collection}>
                 {() =>
                     attraction ? (
-                        <AttractionDetails attraction={attraction} pins={pins} />
+                        <AttractionDetails attraction={attraction} />
                     ) : (
                         <EmptyState
                             icon="map-marker-off"

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useCollection } from '../../providers/useCollection';
 import { FullScreenMap } from '../Trails/FullScreenMap';
 import type { ScreenProps } from '../ui';
-import { useAttraction } from './useAttraction';
+import { useAttractionPins } from './useAttractionPins';
 
 export function AttractionMapScreen({ route }: ScreenProps<'AttractionMap'>): ReactElement {
-    return <FullScreenMap pins={useAttraction(route.params.attractionId).pins} card={null} />;
+    const pinProps = useAttractionPins(
+        useCollection('attractions').items,
+        route.params.attractionId,
+    );
+    return <FullScreenMap {...pinProps} card={null} />;
 }

@@ -61,7 +61,7 @@ export function DistrictGuideScreen(): ReactElement {
             headerActions={
                 <>
                     <IconButton
-                        icon="postage-stamp"
+                        icon="stamper"
                         label={t('stamp.open')}
                         onPress={() => navigation.navigate('StampCard')}
                     />
@@ -77,23 +77,25 @@ export function DistrictGuideScreen(): ReactElement {
                     </ResourceView>
                 </>
             ) : (
-                <ScrollView
-                    ref={scrollViewRef}
-                    stickyHeaderIndices={[1]}
-                    refreshControl={refreshControl}
-                    style={styles.scrollView}
-                    contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-                >
-                    <View onLayout={handleHeroLayout}>
-                        <DistrictHero />
-                    </View>
-                    <View style={styles.stickyTabs}>{tabs}</View>
-                    <View style={layout.column}>
-                        <ResourceView resource={collection}>
-                            {() => <AttractionGrid attractions={attractions} />}
-                        </ResourceView>
-                    </View>
-                </ScrollView>
+                <View style={styles.fullWidth}>
+                    <ScrollView
+                        ref={scrollViewRef}
+                        stickyHeaderIndices={[1]}
+                        refreshControl={refreshControl}
+
+                        contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+                    >
+                        <View onLayout={handleHeroLayout}>
+                            <DistrictHero />
+                        </View>
+                        <View style={styles.stickyTabs}>{tabs}</View>
+                        <View style={layout.column}>
+                            <ResourceView resource={collection}>
+                                {() => <AttractionGrid attractions={attractions} />}
+                            </ResourceView>
+                        </View>
+                    </ScrollView>
+                </View>
             )}
         </Screen>
     );

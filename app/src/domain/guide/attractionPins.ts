@@ -1,7 +1,10 @@
-import type { Attraction } from '@waypost/common';
+import type { Attraction, Coordinate } from '@waypost/common';
 
 import type { MapPin } from '../map/mapPin';
 import { groupByLocation } from './attractions';
+
+/** About 1.5 km. */
+const MAP_MARGIN_DEGREES = 0.014;
 
 export interface AttractionPin extends MapPin {
     attractions: Attraction[];
@@ -21,4 +24,12 @@ export function createAttractionPins(attractions: readonly Attraction[]): Attrac
             attractions: group,
         };
     });
+}
+
+/** The area for a map to fit, wide enough that a single pin has recognisable surroundings. */
+export function listSurroundings(pins: readonly Coordinate[]): Coordinate[] {
+    return pins.flatMap(({ lat, lng }) => [
+        { lat: lat - MAP_MARGIN_DEGREES, lng: lng - MAP_MARGIN_DEGREES },
+        { lat: lat + MAP_MARGIN_DEGREES, lng: lng + MAP_MARGIN_DEGREES },
+    ]);
 }
