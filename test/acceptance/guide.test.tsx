@@ -166,7 +166,7 @@ describe('viewfinder', () => {
         await layOutStage();
 
         app.viewGateways.camera.canStart = true;
-        await pressControl('Retry');
+        await pressControl('Try again');
 
         expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
     });
