@@ -1,5 +1,6 @@
-import type { Coordinate } from '@waypost/common';
+import { calculateDistanceM, calculateLineLengthM, type Coordinate } from '@waypost/common';
 
+import { sumBy } from '../../app/src/domain/recording/activityFigures';
 import type { ActivityRecord } from '../../app/src/domain/recording/activityRecord';
 import { createRecord, type ActivityDetails } from '../../app/src/domain/recording/createRecord';
 import { roundPoint } from '../../app/src/domain/recording/pointSampler';
@@ -16,19 +17,20 @@ export function createWindingLine(pointCount: number): SamplePosition[] {
     }));
 }
 
-/** A record of `lines`, whose points are evenly spread over `durationS`. */
+/** A record of `lines`, covered at one speed in `durationS`. */
 export function createSampleRecord(
     lines: readonly (readonly SamplePosition[])[],
     details: Partial<ActivityDetails> = {},
 ): ActivityRecord {
     const { startedAt = '2027-01-09T01:00:00.000Z', durationS = 3600 } = details;
     const startedAtMs = Date.parse(startedAt);
-    const intervalMs = (durationS * SECOND_MS) / lines.flat().length;
-    let pointIndex = 0;
+    const msPerMetre = (durationS * SECOND_MS) / sumBy(lines, calculateLineLengthM);
+    let coveredM = 0;
     const segments = lines.map((line) =>
-        line.map((position) =>
-            roundPoint({ ...position, t: startedAtMs + intervalMs * pointIndex++ }),
-        ),
+        line.map((position, index) => {
+            coveredM += calculateDistanceM(line[index - 1] ?? position, position);
+            return roundPoint({ ...position, t: startedAtMs + coveredM * msPerMetre });
+        }),
     );
     return createRecord(
         {

@@ -104,7 +104,7 @@ async function fillJournal(driver: PhoneDriver): Promise<void> {
             kind: isRide ? 'ride' : 'hike',
             routeName: index === 2 ? null : route.name,
             startedAt: new Date(
-                Date.parse('2027-01-09T07:05:00+08:00') - index * 6.3 * DAY_MS,
+                Date.parse('2027-01-09T07:05:00+08:00') - index * 6.9 * DAY_MS,
             ).toISOString(),
             durationS: Math.round(route.distanceKm * (isRide ? 221 : 1213)),
             steps: isRide ? null : Math.round(route.distanceKm * 1433),

@@ -59,8 +59,8 @@ export function ParkingTab({ isMapShown, onShowMap }: CyclingTabProps): ReactEle
 
     const map = (
         <>
-            {/* With large text the note would take a third of the map; the list still has it. */}
-            {!isLargeText && <CapacityNote />}
+            {/* With large text, the note and a card together would leave little of the map. */}
+            {!(isLargeText && selectedSite) && <CapacityNote />}
             <ResultsMap
                 {...mapProps}
                 {...selectionProps}

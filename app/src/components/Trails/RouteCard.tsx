@@ -10,10 +10,15 @@ import { AppText, Touchable } from '../ui';
 import { describeMeasurements, type RouteMeasurements } from './describeRoute';
 import { useStyles } from './style';
 
-export function MeasurementLine({ route }: { route: RouteMeasurements }): ReactElement {
+interface MeasurementLineProps {
+    route: RouteMeasurements;
+    numberOfLines?: number;
+}
+
+export function MeasurementLine({ route, numberOfLines }: MeasurementLineProps): ReactElement {
     const { t } = useTranslation();
     return (
-        <AppText variant="label">
+        <AppText variant="label" numberOfLines={numberOfLines}>
             {describeMeasurements(route, useFormatter(), t('unit.m'))}
         </AppText>
     );
@@ -34,31 +39,20 @@ export function RouteCard({
     children,
 }: PropsWithChildren<RouteCardProps>): ReactElement {
     const styles = useStyles();
-    const formatter = useFormatter();
-    // With large text, a full card would cover the map that it lies on.
-    const isCompact = useTheme().isLargeText && !hasThumbnail;
+    // On a map, a card of wrapped large text would cover the route.
+    const overlayLineCount = useTheme().isLargeText ? 1 : 3;
+    const numberOfLines = hasThumbnail ? undefined : overlayLineCount;
     return (
         <Touchable onPress={onPress} style={styles.card}>
             {hasThumbnail && (
                 <FittedTerrainMap route={route.path} isThumbnail style={styles.cardMap} />
             )}
             <View style={styles.cardText}>
-                <AppText
-                    variant={isCompact ? 'label' : 'cardTitle'}
-                    numberOfLines={hasThumbnail ? undefined : 2}
-                >
+                <AppText variant="cardTitle" numberOfLines={numberOfLines}>
                     {route.name}
                 </AppText>
-                {isCompact ? (
-                    <AppText variant="caption">
-                        {formatter.formatDistance(route.distanceKm * 1000)}
-                    </AppText>
-                ) : (
-                    <>
-                        {children}
-                        <MeasurementLine route={route} />
-                    </>
-                )}
+                {children}
+                <MeasurementLine route={route} numberOfLines={numberOfLines} />
             </View>
         </Touchable>
     );

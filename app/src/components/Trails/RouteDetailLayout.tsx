@@ -11,7 +11,8 @@ import { AppText, ResourceView, useBottomInset, useLayoutStyles } from '../ui';
 import { FloatingTopBar } from './FloatingTopBar';
 import { PANEL_OVERLAP, TOP_BAR_HEIGHT, useStyles } from './style';
 
-const MAP_HEIGHT_RATIO = 0.42;
+/** Leaves room above the Start button for the finish time and the first weather warning. */
+const MAP_HEIGHT_RATIO = 0.36;
 
 interface RouteDetailLayoutProps {
     route: { name: string; path: Path };

@@ -14,7 +14,7 @@ interface TrailCardProps {
 
 export const TrailCard = memo(function TrailCard({
     trail,
-    hasThumbnail,
+    hasThumbnail = true,
 }: TrailCardProps): ReactElement {
     const navigation = useNavigation();
     return (
@@ -23,9 +23,11 @@ export const TrailCard = memo(function TrailCard({
             hasThumbnail={hasThumbnail}
             onPress={() => navigation.navigate('TrailDetail', { trailId: trail.id })}
         >
-            <AppText variant="secondary" numberOfLines={1}>
-                {describeEnds(trail) || trail.region}
-            </AppText>
+            {hasThumbnail && (
+                <AppText variant="secondary" numberOfLines={1}>
+                    {describeEnds(trail) || trail.region}
+                </AppText>
+            )}
             <DifficultyMeter difficulty={trail.difficulty} />
         </RouteCard>
     );

@@ -126,12 +126,12 @@ export const recording = defineTranslations({
     'offTrail.body.hike': [
         'The trail is to the {{direction}}',
         '山徑在{{direction}}面',
-        '山径在{{direction}}方向',
+        '山径在{{direction}}面',
     ],
     'offTrail.body.ride': [
         'The route is to the {{direction}}',
         '路線在{{direction}}面',
-        '路线在{{direction}}方向',
+        '路线在{{direction}}面',
     ],
 
     storageFullTitle: ['Your phone’s storage is full', '手機儲存空間已滿', '手机存储空间已满'],
