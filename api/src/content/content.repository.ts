@@ -21,6 +21,8 @@ export const CONTENT_CHANGE_TOPIC = 'content';
 
 /** An arbitrary key that every API process and command shares. */
 const WRITE_LOCK_KEY = 7_301_100;
+/** The driver encodes a statement's parameters in one blocking step. */
+const UPSERT_BATCH_SIZE = 200;
 const WAYMARK_COLLECTIONS: readonly CollectionName[] = ['amenities', 'distance-posts'];
 
 type CollectionSettings = Partial<Omit<ContentCollectionEntity, 'name' | 'revision' | 'updatedAt'>>;
@@ -82,32 +84,9 @@ export class ContentRepository implements OnModuleInit {
         if (rows.length === 0) {
             return;
         }
-        await manager.query(
-            `INSERT INTO content_item (collection, updated_at, id, item, search_text, position,
-                source, version, is_removed, editor_action, edited_by)
-            SELECT $1, $2, * FROM unnest($3::text[], $4::json[], $5::text[], $6::integer[],
-                $7::text[], $8::integer[], $9::boolean[], $10::text[], $11::text[])
-            ON CONFLICT (collection, id) DO UPDATE SET
-                item = excluded.item, search_text = excluded.search_text,
-                position = excluded.position, source = excluded.source, version = excluded.version,
-                is_removed = excluded.is_removed, editor_action = excluded.editor_action,
-                edited_by = excluded.edited_by,
-                updated_at = CASE content_item.version WHEN excluded.version
-                    THEN content_item.updated_at ELSE excluded.updated_at END`,
-            [
-                name,
-                this.clock.getNow(),
-                rows.map((row) => row.item.id),
-                await mapCooperatively(rows, (row) => JSON.stringify(row.item)),
-                await mapCooperatively(rows, (row) => createSearchText(row.item)),
-                rows.map((row) => row.position),
-                rows.map((row) => row.source),
-                rows.map((row) => row.version),
-                rows.map((row) => row.isRemoved),
-                rows.map((row) => row.editorAction),
-                rows.map((row) => row.editedBy),
-            ],
-        );
+        for (let index = 0; index < rows.length; index += UPSERT_BATCH_SIZE) {
+            await this.upsertRows(manager, name, rows.slice(index, index + UPSERT_BATCH_SIZE));
+        }
         await this.updateCollection(manager, name);
         if (WAYMARK_COLLECTIONS.includes(name)) {
             await this.refreshTrailWaymarks(manager);
@@ -126,6 +105,39 @@ export class ContentRepository implements OnModuleInit {
             { ...settings, revision: () => 'revision + 1', updatedAt: this.clock.getNow() },
         );
         await this.changeNotifier.publish(CONTENT_CHANGE_TOPIC, manager);
+    }
+
+    private async upsertRows(
+        manager: EntityManager,
+        name: CollectionName,
+        rows: ItemRow[],
+    ): Promise<void> {
+        await manager.query(
+            `INSERT INTO content_item (collection, updated_at, id, item, search_text, position,
+                source, version, is_removed, editor_action, edited_by)
+            SELECT $1, $2, * FROM unnest($3::text[], $4::json[], $5::text[], $6::integer[],
+                $7::text[], $8::integer[], $9::boolean[], $10::text[], $11::text[])
+            ON CONFLICT (collection, id) DO UPDATE SET
+                item = excluded.item, search_text = excluded.search_text,
+                position = excluded.position, source = excluded.source, version = excluded.version,
+                is_removed = excluded.is_removed, editor_action = excluded.editor_action,
+                edited_by = excluded.edited_by,
+                updated_at = CASE content_item.version WHEN excluded.version
+                    THEN content_item.updated_at ELSE excluded.updated_at END`,
+            [
+                name,
+                this.clock.getNow(),
+                rows.map((row) => row.item.id),
+                rows.map((row) => JSON.stringify(row.item)),
+                rows.map((row) => createSearchText(row.item)),
+                rows.map((row) => row.position),
+                rows.map((row) => row.source),
+                rows.map((row) => row.version),
+                rows.map((row) => row.isRemoved),
+                rows.map((row) => row.editorAction),
+                rows.map((row) => row.editedBy),
+            ],
+        );
     }
 
     private async listItems<Name extends CollectionName>(

@@ -11,8 +11,16 @@ import { DataSource } from 'typeorm';
 
 import { ChangeNotifier } from '../database/changeNotifier';
 import { CONTENT_CHANGE_TOPIC, ContentRepository } from './content.repository';
+import { mapCooperatively } from './mapCooperatively';
 import { ResponseCache } from './responseCache';
 import { fillSimplifiedChinese } from './simplifiedChinese';
+
+/** Serializes item by item, because megabytes of terrain at once would block other requests. */
+async function serializeCollection(details: object, items: object[]): Promise<Buffer> {
+    const serializedItems = await mapCooperatively(items, (item) => JSON.stringify(item));
+    const serializedDetails = JSON.stringify(details).slice(1, -1);
+    return Buffer.from(`{${serializedDetails},"items":[${serializedItems.join(',')}]}`);
+}
 
 /** Serves the collections to the app. */
 @Injectable()
@@ -47,21 +55,22 @@ export class ContentService {
         return String(revision);
     }
 
-    private loadResponse(name: CollectionName, language: Language): Promise<object> {
+    private loadResponse(name: CollectionName, language: Language): Promise<Buffer> {
         return this.dataSource.transaction('REPEATABLE READ', async (manager) => {
             const collection = await this.repository.getCollection(manager, name);
             const rows = await this.repository.listRows(manager, name);
             const isSample =
                 collection.hasSampleValues || rows.some((row) => row.source === 'sample');
             const { searchFields } = COLLECTIONS[name];
-            return {
+            const details = {
                 updatedAt: collection.updatedAt,
                 attribution: collection.attribution ?? undefined,
                 isSample: isSample || undefined,
-                items: rows.map((row) =>
-                    localizeItem(fillSimplifiedChinese(row.item), language, searchFields),
-                ),
             };
+            const items = await mapCooperatively(rows, (row) =>
+                localizeItem(fillSimplifiedChinese(row.item), language, searchFields),
+            );
+            return serializeCollection(details, items);
         });
     }
 }

@@ -19,8 +19,9 @@ export interface SerializedResponse {
     gzippedJson: Buffer;
 }
 
+/** A Buffer is JSON that the caller has serialized. */
 async function serializeResponse(body: unknown): Promise<SerializedResponse> {
-    const json = Buffer.from(JSON.stringify(body));
+    const json = Buffer.isBuffer(body) ? body : Buffer.from(JSON.stringify(body));
     const etag = `"${createHash('sha1').update(json).digest('base64url')}"`;
     return { etag, json, gzippedJson: await compress(json) };
 }
