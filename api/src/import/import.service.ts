@@ -147,7 +147,9 @@ export class ImportService {
         actor: Actor,
         { sync, preview }: PreparedImport,
     ): Promise<void> {
-        if (sync.rowsToWrite.length === 0 && !sync.isAttributionChanged) {
+        const hasNewAttribution =
+            sync.isAttributionChanged || preview.attribution !== sync.attribution;
+        if (sync.rowsToWrite.length === 0 && !hasNewAttribution) {
             return;
         }
         await this.syncService.applySync(manager, sync);
@@ -156,6 +158,7 @@ export class ImportService {
             changedCount: preview.changed.length,
             removedCount: preview.removed.length,
             keptCount: preview.kept.length,
+            ...(hasNewAttribution && { attribution: preview.attribution ?? '' }),
         };
         await this.auditService.recordEvent(
             { actor, action: 'content.import', target: sync.name, details },

@@ -143,6 +143,14 @@ describe('upload', () => {
         expect((await getServed('facilities')).attribution).toBe('Mine');
     });
 
+    it('audits an upload that changes only the credit', async () => {
+        await previewAndCommit(createCsv('a'), { attribution: 'Mine' });
+
+        const [entry] = await api.query('SELECT * FROM audit_entry ORDER BY id DESC LIMIT 1');
+
+        expect(entry.details).toMatchObject({ changedCount: 0, attribution: 'Mine' });
+    });
+
     it('audits the import', async () => {
         await previewAndCommit(createCsv('f'));
 
