@@ -64,6 +64,7 @@ function createSchemeVariables(palette: Palette): CssVariables {
         '--mantine-color-placeholder': palette.secondaryText,
         '--mantine-color-anchor': palette.link,
         '--mantine-color-error': palette.dangerText,
+        '--mantine-color-disabled': palette.divider,
         '--mantine-color-default': palette.card,
         '--mantine-color-default-hover': hover,
         '--mantine-color-default-color': palette.text,
