@@ -170,7 +170,7 @@ describe('A fresh install with no network and every permission denied', () => {
         const app = await openSosOnFreshInstall();
         await pressControl(/^Outside Hong Kong/);
         await pressControl(/^Local emergency numbers/);
-        fireEvent.changeText(screen.getByLabelText('Search country or region'), '日本');
+        fireEvent.changeText(screen.getByLabelText('Country or region'), '日本');
         await pressControl(/^Japan/, 'radio');
 
         await pressControl(/^119/);

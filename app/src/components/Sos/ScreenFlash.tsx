@@ -4,6 +4,7 @@ import { BackHandler, Platform, View } from 'react-native';
 
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/useAppSelector';
+import { useTheme } from '../../theme';
 import { AppText } from '../ui';
 import { useStyles } from './style';
 
@@ -11,6 +12,7 @@ import { useStyles } from './style';
 export function ScreenFlash(): ReactElement {
     const { t } = useTranslation('sos');
     const styles = useStyles();
+    const { isLargeText } = useTheme();
     const { flashlight } = useServices();
     const { isLit, fallbackReason } = useAppSelector((state) => state.flashlight);
 
@@ -28,10 +30,10 @@ export function ScreenFlash(): ReactElement {
     return (
         <View testID="screen-flash" style={[styles.screenFlash, isLit && styles.litScreenFlash]}>
             <View accessible aria-live="polite" style={styles.screenFlashNote}>
-                <AppText variant="label" color="white">
+                <AppText variant={isLargeText ? 'caption' : 'label'} color="white">
                     {t(`flashlight.${fallbackReason ?? 'screenOn'}`)}
                 </AppText>
-                <AppText variant="secondary" color="mint">
+                <AppText variant={isLargeText ? 'caption' : 'secondary'} color="mint">
                     {t('flashlight.screenAdvice')}
                 </AppText>
             </View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices, useViewGateways } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/useAppSelector';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { AppText, Icon, IconButton, Touchable, useLayoutStyles } from '../ui';
 import { useStyles } from './style';
 
@@ -24,6 +24,7 @@ function SignalButton({
 }: PropsWithChildren<SignalButtonProps>): ReactElement {
     const styles = useStyles();
     const layout = useLayoutStyles();
+    const { isLargeText } = useTheme();
     return (
         <Touchable
             aria-label={label}
@@ -32,9 +33,8 @@ function SignalButton({
         >
             {children}
             <AppText
-                variant="label"
+                variant={isLargeText ? 'caption' : 'label'}
                 color={isActive ? 'black' : 'white'}
-                maxFontSizeMultiplier={1.3}
                 style={layout.shrink}
             >
                 {label}
@@ -67,6 +67,7 @@ export function SignalBar(): ReactElement {
     const { t } = useTranslation(['sos', 'common']);
     const styles = useStyles();
     const layout = useLayoutStyles();
+    const { isLargeText } = useTheme();
     const insets = useSafeAreaInsets();
     const { flashlight, whistle } = useServices();
     const { isOn: isWhistleOn, endReason } = useAppSelector((state) => state.whistle);
@@ -81,7 +82,7 @@ export function SignalBar(): ReactElement {
                     <AppText
                         role="alert"
                         aria-live="assertive"
-                        variant="label"
+                        variant={isLargeText ? 'caption' : 'label'}
                         color="amber"
                         style={layout.fill}
                     >

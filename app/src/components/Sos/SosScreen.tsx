@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EMERGENCY_NUMBER } from '../../domain/links';
@@ -17,8 +17,11 @@ export function SosScreen(): ReactElement {
     const navigation = useNavigation();
     const { canLocate, report, hasSamplePost } = usePositionReport();
     const isAbroad = report !== null && isOutsideHongKong(report.fix);
+    // Leaving resets the scroll position, so that the user always returns to the call button.
+    const [visitCount, setVisitCount] = useState(0);
+    useFocusEffect(useCallback(() => () => setVisitCount((count) => count + 1), []));
     return (
-        <Screen title={t('common:tab.Sos')}>
+        <Screen key={visitCount} title={t('common:tab.Sos')}>
             {isAbroad ? (
                 <AbroadCalls />
             ) : (

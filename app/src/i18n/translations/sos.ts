@@ -17,14 +17,10 @@ export const sos = defineTranslations({
         '選擇你所在的國家或地區',
         '选择你所在的国家或地区',
     ],
-    'abroad.changeCountry': [
-        'Somewhere else? Tap to change',
-        '不在這裏？點按更改',
-        '不在这里？点按更改',
-    ],
+    'abroad.changeCountry': ['Not here? Tap to change', '不在這裏？點按更改', '不在这里？点按更改'],
     'abroad.inHongKong': ['If you’re in Hong Kong', '如你身在香港', '如你身在香港'],
     'abroad.pickerTitle': ['Where are you?', '你在哪裏？', '你在哪里？'],
-    'abroad.search': ['Search country or region', '搜尋國家或地區', '搜索国家或地区'],
+    'abroad.search': ['Country or region', '搜尋國家或地區', '搜索国家或地区'],
     'abroad.noMatch': ['No numbers for that place', '未有該地的緊急電話', '暂无该地的紧急电话'],
     'abroad.noMatchMessage': [
         'Check the spelling, ask someone nearby, or call +852 1868.',
