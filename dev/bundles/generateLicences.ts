@@ -16,7 +16,8 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 interface PackageLicence {
     name: string;
-    licence: string;
+    /** Null when package.json names none. */
+    licence: string | null;
     text: string;
 }
 
@@ -37,7 +38,11 @@ function readLicence(directory: string): PackageLicence {
         .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
         .map((fileName) => unwrapText(readFileSync(path.join(directory, fileName), 'utf8')))
         .join('\n\n');
-    return { name, licence: license, text: text || `${name} is licensed under ${license}.` };
+    return {
+        name,
+        licence: license ?? null,
+        text: text || `${name} is licensed under ${license}.`,
+    };
 }
 
 /** The packages in the JavaScript bundles, and the direct ones, which add fonts and native code. */

@@ -28,7 +28,7 @@ describe('the stamp card', () => {
         await pressControl('Collect stamp');
 
         expect(screen.getByText('Stamp collected!')).toBeOnTheScreen();
-        expect(screen.getByText(`1 of ${STAMP_SPOTS.length} stamps`)).toBeOnTheScreen();
+        expect(screen.getByText(`${STAMP_SPOTS.length - 1} more to go.`)).toBeOnTheScreen();
     });
 
     it.each([

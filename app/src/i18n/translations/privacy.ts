@@ -10,8 +10,8 @@ export const privacy = defineTranslations({
     promiseTitle: ['No account. No ads.', '毋須帳戶，沒有廣告', '无需账户，没有广告'],
     promiseBody: [
         'Waypost gets your phone number and exact position only while you use hiker tracking.',
-        '只有在你使用遠足追蹤時，Waypost 才會收到你的電話號碼和確實位置。',
-        '只有在你使用徒步追踪时，Waypost 才会收到你的电话号码和确切位置。',
+        '只有在你使用遠足追蹤時，同路才會收到你的電話號碼和確實位置。',
+        '只有在你使用徒步追踪时，同路才会收到你的电话号码和确切位置。',
     ],
     analyticsSwitch: ['Share anonymous counts', '分享匿名統計', '分享匿名统计'],
     analyticsOn: [
@@ -25,19 +25,19 @@ export const privacy = defineTranslations({
         '不会作任何统计，未发送的数字已删除',
     ],
     'section.onPhone': ['Stays on your phone', '留在你的手機', '留在你的手机'],
-    'section.toWaypost': ['Sent to Waypost', '傳送給 Waypost', '发送给 Waypost'],
+    'section.toWaypost': ['Sent to Waypost', '傳送給同路', '发送给同路'],
     'section.toOthers': ['Seen by others', '第三方可見', '第三方可见'],
     'personal.title': ['Your journal and contacts', '你的日誌和聯絡人', '你的日志和联系人'],
     'personal.body': [
         'Recorded hikes and rides, emergency contacts, favourites and the destinations you follow are stored on this phone. Waypost has no copy and can’t restore them. Nearby help and distances are worked out on the phone too.',
-        '遠足和單車紀錄、緊急聯絡人、收藏及你關注的目的地都儲存在這部手機。Waypost 沒有副本，亦無法還原。附近求助和距離同樣在手機上計算。',
-        '徒步和骑行记录、紧急联系人、收藏及你关注的目的地都保存在这部手机。Waypost 没有副本，也无法恢复。附近求助和距离同样在手机上计算。',
+        '遠足和單車紀錄、緊急聯絡人、收藏及你關注的目的地都儲存在這部手機。同路沒有副本，亦無法還原。附近求助和距離同樣在手機上計算。',
+        '徒步和骑行记录、紧急联系人、收藏及你关注的目的地都保存在这部手机。同路没有副本，也无法恢复。附近求助和距离同样在手机上计算。',
     ],
     'camera.title': ['Camera and photos', '相機和相片', '相机和照片'],
     'camera.body': [
         'The camera is used for photo filters and the flashlight. Photos go to your gallery without location data. Waypost doesn’t read your gallery or upload your photos.',
-        '相機只用於相片濾鏡和電筒。相片會存入相簿，不含位置資料。Waypost 不會讀取你的相簿或上載相片。',
-        '相机只用于照片滤镜和手电筒。照片会存入相册，不含位置信息。Waypost 不会读取你的相册或上传照片。',
+        '相機只用於相片濾鏡和電筒。相片會存入相簿，不含位置資料。同路不會讀取你的相簿或上載相片。',
+        '相机只用于照片滤镜和手电筒。照片会存入相册，不含位置信息。同路不会读取你的相册或上传照片。',
     ],
     'tracking.title': [
         'Hiker tracking, when you start it',
@@ -46,8 +46,8 @@ export const privacy = defineTranslations({
     ],
     'tracking.body': [
         'We store your mobile number, positions, battery level and trip plan. Only signed-in rescuers can see them, by searching for your number, and every search is logged.\n\nThey are deleted when you stop, or after 24 hours. If you choose to keep them longer, they are deleted 7 days after that. If you stop while offline, they are deleted once Waypost can connect.',
-        '我們會儲存你的手機號碼、位置、電量和行程計劃。只有已登入的救援人員憑你的號碼才可查閱，每次查閱均有紀錄。\n\n資料會在你停止追蹤時或 24 小時後刪除；如你選擇延長保留，則再過 7 天刪除。如在離線時停止，資料會在 Waypost 恢復連線後刪除。',
-        '我们会保存你的手机号码、位置、电量和行程计划。只有已登录的救援人员凭你的号码才能查看，每次查询均有记录。\n\n数据会在你停止追踪时或 24 小时后删除；如你选择延长保留，则再过 7 天删除。如在离线时停止，数据会在 Waypost 恢复联网后删除。',
+        '我們會儲存你的手機號碼、位置、電量和行程計劃。只有已登入的救援人員憑你的號碼才可查閱，每次查閱均有紀錄。\n\n資料會在你停止追蹤時或 24 小時後刪除；如你選擇延長保留，則再過 7 天刪除。如在離線時停止，資料會在同路恢復連線後刪除。',
+        '我们会保存你的手机号码、位置、电量和行程计划。只有已登录的救援人员凭你的号码才能查看，每次查询均有记录。\n\n数据会在你停止追踪时或 24 小时后删除；如你选择延长保留，则再过 7 天删除。如在离线时停止，数据会在同路恢复联网后删除。',
     ],
     'push.title': ['Notifications', '通知', '通知'],
     'push.body': [
@@ -82,8 +82,8 @@ export const privacy = defineTranslations({
     'sharing.title': ['Messages, calls and sharing', '短訊、通話和分享', '短信、通话和分享'],
     'sharing.body': [
         'A safety check writes your position into a text message that you send yourself. Calls, directions and shared routes open in other apps, and spoken phrases use your phone’s voice service. None of these passes through Waypost’s server.',
-        '報平安會把你的位置寫入短訊，由你自行發送。通話、導航和分享路線會在其他應用程式開啟，朗讀常用語則使用手機的語音服務。這些都不經 Waypost 的伺服器。',
-        '报平安会把你的位置写入短信，由你自行发送。通话、导航和分享路线会在其他应用中打开，朗读常用语则使用手机的语音服务。这些都不经过 Waypost 的服务器。',
+        '報平安會把你的位置寫入短訊，由你自行發送。通話、導航和分享路線會在其他應用程式開啟，朗讀常用語則使用手機的語音服務。這些都不經同路的伺服器。',
+        '报平安会把你的位置写入短信，由你自行发送。通话、导航和分享路线会在其他应用中打开，朗读常用语则使用手机的语音服务。这些都不经过同路的服务器。',
     ],
     'about.title': ['About', '關於', '关于'],
     'about.summary': [
@@ -99,8 +99,8 @@ export const privacy = defineTranslations({
     ],
     'about.limitsBody': [
         'Waypost is not linked to the 999 centre, and nobody watches hiker tracking live. Alerts can arrive late, and first aid guides don’t replace training or a doctor.',
-        'Waypost 並未連接 999 控制中心，遠足追蹤亦沒有人實時監察。警示可能延遲，急救指南不能取代訓練或醫生意見。',
-        'Waypost 并未连接 999 控制中心，徒步追踪也没有人实时监看。警示可能延迟，急救指南不能取代培训或医生意见。',
+        '同路並未連接 999 控制中心，遠足追蹤亦沒有人實時監察。警示可能延遲，急救指南不能取代訓練或醫生意見。',
+        '同路并未连接 999 控制中心，徒步追踪也没有人实时监看。警示可能延迟，急救指南不能取代培训或医生意见。',
     ],
     'about.writingTitle': ['Translations', '翻譯', '翻译'],
     'about.writingBody': [
@@ -178,7 +178,7 @@ export const privacy = defineTranslations({
     ],
     'licences.introduction': [
         'Waypost is built with these libraries. Tap one to read its licence.',
-        'Waypost 使用以下程式庫。點按可閱讀其授權條款。',
-        'Waypost 使用以下开源库。点按可阅读其许可条款。',
+        '同路使用以下程式庫。點按可閱讀其授權條款。',
+        '同路使用以下开源库。点按可阅读其许可条款。',
     ],
 });
