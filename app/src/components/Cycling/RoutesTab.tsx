@@ -40,6 +40,7 @@ export function RoutesTab({ isMapShown, onShowMap }: CyclingTabProps): ReactElem
     const map = (
         <ResultsMap
             route={selectedRoute?.path}
+            fitKey={selectedRoute?.id}
             otherRoutes={paths}
             clusteredPins={{
                 pins,

@@ -9,6 +9,7 @@ import {
     selectRecordingStatus,
 } from '../../reducers/recording.selectors';
 import { useAppSelector } from '../../store/useAppSelector';
+import { useTheme } from '../../theme';
 import { AppText, Card, Icon, IconTile, Touchable, useLayoutStyles } from '../ui';
 import { ACTIVITY_ICONS } from './formatFigures';
 import { LiveMainFigures } from './LiveFigures';
@@ -20,6 +21,7 @@ import { useFinishRecording } from './useFinishRecording';
 export function ActiveRecordingCard(): ReactElement | null {
     const { t } = useTranslation('recording');
     const layout = useLayoutStyles();
+    const { isLargeText } = useTheme();
     const navigation = useNavigation();
     const status = useAppSelector(selectRecordingStatus);
     const kind = useAppSelector(selectRecordingKind);
@@ -42,7 +44,7 @@ export function ActiveRecordingCard(): ReactElement | null {
                 style={layout.column}
             >
                 <View style={layout.row}>
-                    <IconTile name={ACTIVITY_ICONS[kind]} tone="active" />
+                    {!isLargeText && <IconTile name={ACTIVITY_ICONS[kind]} tone="active" />}
                     <View style={layout.fill}>
                         <AppText variant="cardTitle">{name}</AppText>
                         <RecordingStatusLabel status={status} />

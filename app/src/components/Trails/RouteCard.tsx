@@ -10,15 +10,10 @@ import { AppText, Touchable } from '../ui';
 import { describeMeasurements, type RouteMeasurements } from './describeRoute';
 import { useStyles } from './style';
 
-interface MeasurementLineProps {
-    route: RouteMeasurements;
-    numberOfLines?: number;
-}
-
-export function MeasurementLine({ route, numberOfLines }: MeasurementLineProps): ReactElement {
+export function MeasurementLine({ route }: { route: RouteMeasurements }): ReactElement {
     const { t } = useTranslation();
     return (
-        <AppText variant="label" numberOfLines={numberOfLines}>
+        <AppText variant="label">
             {describeMeasurements(route, useFormatter(), t('unit.m'))}
         </AppText>
     );
@@ -40,19 +35,18 @@ export function RouteCard({
 }: PropsWithChildren<RouteCardProps>): ReactElement {
     const styles = useStyles();
     // On a map, a card of wrapped large text would cover the route.
-    const overlayLineCount = useTheme().isLargeText ? 1 : 3;
-    const numberOfLines = hasThumbnail ? undefined : overlayLineCount;
+    const isCompact = useTheme().isLargeText && !hasThumbnail;
     return (
         <Touchable onPress={onPress} style={styles.card}>
             {hasThumbnail && (
                 <FittedTerrainMap route={route.path} isThumbnail style={styles.cardMap} />
             )}
             <View style={styles.cardText}>
-                <AppText variant="cardTitle" numberOfLines={numberOfLines}>
+                <AppText variant="cardTitle" numberOfLines={isCompact ? 1 : undefined}>
                     {route.name}
                 </AppText>
                 {children}
-                <MeasurementLine route={route} numberOfLines={numberOfLines} />
+                <MeasurementLine route={isCompact ? { ...route, ascentM: null } : route} />
             </View>
         </Touchable>
     );

@@ -41,6 +41,7 @@ export function TrailResultsMap({ trails, attribution }: TrailResultsMapProps): 
     return (
         <ResultsMap
             route={selectedTrail?.path}
+            fitKey={selectedTrail?.id}
             otherRoutes={paths}
             fitTo={selectedTrail ? undefined : coordinates}
             clusteredPins={{
