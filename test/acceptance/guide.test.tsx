@@ -159,6 +159,16 @@ describe('viewfinder', () => {
         expect(screen.queryByTestId('camera-back', { includeHiddenElements: true })).toBeNull();
     });
 
+    it('releases the camera while the SOS flashlight is on', async () => {
+        const phone = createPhone();
+        await openCamera(phone);
+
+        await act(() => phone.services.flashlight.startTorch('steady'));
+
+        expect(screen.queryByTestId('camera-back')).toBeNull();
+        expect(screen.getByText('The SOS flashlight is on')).toBeOnTheScreen();
+    });
+
     it('starts again after a failure', async () => {
         const app = await renderApp(createPhone());
         app.viewGateways.camera.canStart = false;

@@ -91,7 +91,7 @@ export const guide = defineTranslations({
     'sticker.rotateRight': ['Rotate the sticker right', '向右旋轉貼圖', '向右旋转贴纸'],
     'sticker.reset': ['Reset the stickers', '重設貼圖', '重置贴纸'],
     'nearby.noPermission': [
-        'This filter uses your position to point out the sights around you.',
+        'It points out the sights around you.',
         '此濾鏡會用你的位置，指出四周的景點。',
         '此滤镜会用你的位置，指出四周的景点。',
     ],
