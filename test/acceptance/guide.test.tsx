@@ -131,6 +131,17 @@ describe('camera permission', () => {
         expect(screen.queryAllByRole('radio')).toEqual([]);
     });
 
+    it.each([
+        ['granted', 1],
+        ['denied', 0],
+    ])('when %s, leaves %d camera entries on the More tab', async (camera, entryCount) => {
+        await renderApp(createPhone({ camera }));
+
+        await pressControl(/More/, 'tab');
+
+        expect(screen.queryAllByText('AR camera')).toHaveLength(entryCount);
+    });
+
     it('is read again on return from the system settings', async () => {
         const phone = createPhone({ camera: 'blocked' });
         await openScreen(phone, 'ArCamera');

@@ -4,11 +4,12 @@ import type { NetworkMode } from '../../gateways/network.fake';
 import { Checkbox, Select, type ControlsProps } from './controls';
 
 const NETWORK_MODES: NetworkMode[] = ['online', 'offline', 'stalled', 'captivePortal'];
+const HEADINGS_DEGREES = [0, 45, 90, 135, 180, 225, 270, 315];
 const BATTERY_PERCENTS = [82, 20, 10, 3];
 
 export function DeviceControls({ phone }: ControlsProps): ReactElement {
     const { disk, lifecycle, network } = phone.environment;
-    const { battery, notifications } = phone.gateways;
+    const { battery, compass, notifications } = phone.gateways;
     const { percent, isSaverOn } = battery.status.get();
     return (
         <section>
@@ -24,6 +25,12 @@ export function DeviceControls({ phone }: ControlsProps): ReactElement {
                 value={percent ?? 0}
                 options={BATTERY_PERCENTS}
                 onChange={(value) => battery.status.update({ percent: value })}
+            />
+            <Select
+                label="Compass (°)"
+                value={compass.heading.get().degrees}
+                options={HEADINGS_DEGREES}
+                onChange={(degrees) => compass.heading.set({ degrees })}
             />
             <Checkbox
                 label="Battery saver"

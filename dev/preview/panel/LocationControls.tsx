@@ -8,6 +8,7 @@ const PRESET_POSITIONS: Record<string, Coordinate> = {
     Central: { lat: 22.2819, lng: 114.1582 },
     'Dragon’s Back': { lat: 22.2375, lng: 114.2429 },
     Fanling: { lat: 22.4922, lng: 114.1386 },
+    'Sha Tau Kok': { lat: 22.54155, lng: 114.22732 },
     Tokyo: { lat: 35.6812, lng: 139.7671 },
 };
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from './Screen';
@@ -11,7 +11,6 @@ function Separator(): ReactElement {
 }
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
-    ref?: Ref<FlashListRef<Item>>;
     /** Content that scrolls away above the items. */
     header?: ReactNode;
     /** The list returns to its top when this changes, such as a search query. */

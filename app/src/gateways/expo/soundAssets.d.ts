@@ -1,5 +1,0 @@
-/** Metro resolves a sound file to an asset id. */
-declare module '*.wav' {
-    const assetId: number;
-    export default assetId;
-}
