@@ -308,6 +308,16 @@ export const tracking = defineTranslations({
         '追踪中 · {{description}}',
     ],
     'line.off': ['Hiker tracking is off', '遠足追蹤未開啟', '徒步追踪未开启'],
+    'reminder.interrupted.title': [
+        'Hiker tracking may have stopped',
+        '遠足追蹤可能已中斷',
+        '徒步追踪可能已中断',
+    ],
+    'reminder.interrupted.body': [
+        'Rescuers may not see your latest position. Tap to resume.',
+        '救援人員可能看不到你的最新位置。點按以恢復追蹤。',
+        '救援人员可能看不到你的最新位置。点按以恢复追踪。',
+    ],
     'reminder.return.title': ['Are you back safely?', '你已安全回來嗎？', '你已安全返回了吗？'],
     'reminder.return.body': [
         'Your return time has passed. Stop tracking, or choose a later time. If you need help, call 999.',

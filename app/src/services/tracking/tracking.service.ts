@@ -6,7 +6,6 @@ import { shiftTripPlan } from '../../domain/tracking/returnTime';
 import { POINT_INTERVAL_MS, RENEWAL_WINDOW_MS } from '../../domain/tracking/schedule';
 import type { Gateways } from '../../gateways/gateways';
 import type { Session } from '../../storage/tracking.storage';
-import type { Fix } from '../../domain/fix';
 import { generateId } from '../generateId';
 import type { FixConsumer } from '../location/backgroundUpdates';
 import type { SettingsService } from '../settings.service';
@@ -53,11 +52,15 @@ export class TrackingService {
         this.repository = new TrackingRepository(dependencies);
         this.readiness = new ReadinessMonitor(dependencies);
         this.reminders = new TrackingReminders(dependencies);
-        this.runner = new TrackingRunner(dependencies, this.repository, this.readiness, () =>
-            this.applyStatus(),
+        this.runner = new TrackingRunner(
+            dependencies,
+            this.repository,
+            this.readiness,
+            () => this.applyStatus(),
+            () => this.rescheduleRemindersIfDue(),
         );
         this.fixConsumer = dependencies.locationService.registerConsumer((fixes) =>
-            this.handleFixes(fixes),
+            this.runner.run({ fixes }),
         );
         this.state = new ObservableValue(this.createState());
         this.repository.changes.subscribe(() => this.state.set(this.createState()));
@@ -197,8 +200,7 @@ export class TrackingService {
         return 'started';
     }
 
-    private async handleFixes(fixes: readonly Fix[]): Promise<void> {
-        await this.runner.run({ fixes });
+    private async rescheduleRemindersIfDue(): Promise<void> {
         if (this.state.get().session && this.reminders.isReschedulingDue()) {
             await this.syncReminders();
         }

@@ -77,3 +77,27 @@ it('moves the expiry reminders on renewal', async () => {
 
     expect(listShownTitles(phone)).toEqual([]);
 });
+
+it('leaves an interruption notice with the system, due 20 min after the app last ran', async () => {
+    const phone = await launchTrackedPhone();
+    const scheduleNotification = jest.spyOn(phone.gateways.notifications, 'scheduleNotification');
+
+    await phone.reportFixes(5 * MINUTE_MS);
+
+    expect(scheduleNotification).toHaveBeenCalledWith(
+        expect.objectContaining({
+            title: 'Hiker tracking may have stopped',
+            delayMs: 20 * MINUTE_MS,
+        }),
+    );
+});
+
+it('reports no interruption while fixes arrive without a network', async () => {
+    const phone = await launchTrackedPhone();
+    phone.gateways.lifecycle.setForeground(false);
+    phone.gateways.network.setMode('offline');
+
+    await phone.reportFixes(HOUR_MS);
+
+    expect(listShownTitles(phone)).toEqual([]);
+});

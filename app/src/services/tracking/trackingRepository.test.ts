@@ -97,18 +97,32 @@ it.each([1, 20_270_111, 987_654_321])(
     },
 );
 
-it('starts without a session, and inherits no points, when the stored record is damaged', async () => {
-    const phone = new HikerPhone();
-    await phone.launch();
-    phone.gateways.network.setMode('offline');
-    await phone.startTracking();
-    await phone.reportFixes(MINUTE_MS);
-    phone.environment.disk.values.set('tracking', '{"version":1,"da');
-    await phone.restart();
-    phone.gateways.location.hasSignal = false;
+describe('a damaged record', () => {
+    async function restartWithDamagedRecord() {
+        const phone = new HikerPhone();
+        await phone.launch();
+        phone.gateways.network.setMode('offline');
+        await phone.startTracking();
+        await phone.reportFixes(MINUTE_MS);
+        const { values } = phone.environment.disk;
+        values.set('tracking', values.get('tracking').slice(0, -1));
+        await phone.restart();
+        return phone;
+    }
 
-    await phone.startTracking();
-    await phone.restart();
+    it('is deleted at launch with the number and the queued points', async () => {
+        const phone = await restartWithDamagedRecord();
 
-    expect(phone.trackingState.session?.queuedPointCount).toBe(0);
+        expect(phone.readStorageText()).not.toMatch(/91234567|"lat"/);
+    });
+
+    it('passes no points to the next session', async () => {
+        const phone = await restartWithDamagedRecord();
+        phone.gateways.location.hasSignal = false;
+
+        await phone.startTracking();
+        await phone.restart();
+
+        expect(phone.trackingState.session?.queuedPointCount).toBe(0);
+    });
 });

@@ -45,11 +45,13 @@ export class TrackingRepository {
         return this.storageMutex
             .runExclusive(async () => {
                 if (!this.isLoaded) {
-                    const record = (await this.storedRecord.read()) ?? EMPTY_TRACKING_RECORD;
-                    if (record.active) {
+                    const record = await this.storedRecord.read();
+                    if (!record) {
+                        await this.removeDamagedRecord();
+                    } else if (record.active) {
                         await this.queue.load();
                     }
-                    this.record = record;
+                    this.record = record ?? EMPTY_TRACKING_RECORD;
                     this.lastMonotonicMs = this.gateways.clock.getMonotonicMs();
                     this.isLoaded = true;
                     this.changes.emit();
@@ -167,6 +169,15 @@ export class TrackingRepository {
         if (hasSaveFailure !== this.hasSaveFailure) {
             this.hasSaveFailure = hasSaveFailure;
             this.changes.emit();
+        }
+    }
+
+    /** A damaged record can still hold the number, and its points have no session to expire with. */
+    private async removeDamagedRecord(): Promise<void> {
+        if ((await this.gateways.keyValueStorage.getItem(TRACKING_FORMAT.key)) !== null) {
+            this.queue.clear();
+            await this.queue.save();
+            await this.storedRecord.remove();
         }
     }
 

@@ -38,6 +38,7 @@ export class TrackingRunner {
         private readonly readiness: ReadinessMonitor,
         /** Called after each step that can end or discover a session. */
         private readonly applyStatus: () => Promise<void>,
+        private readonly onRunEnd: () => Promise<void>,
     ) {
         const api = new TrackingApi(dependencies.apiClient);
         this.uploader = new TrackingUploader(api, repository, readiness);
@@ -78,6 +79,7 @@ export class TrackingRunner {
         });
         await this.applyStatus();
         this.scheduleNextRun();
+        await this.onRunEnd();
     }
 
     runDetached(options?: RunOptions): void {
