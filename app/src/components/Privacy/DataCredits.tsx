@@ -6,7 +6,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector } from '../../store/useAppSelector';
 import { ListRow, RowGroup } from '../ui';
 
-/** The feeds and the bundled content, which carry no `attribution`. */
+/** The feeds and the bundled content and assets, which carry no `attribution`. */
 const FIXED_CREDITS = [
     'weather',
     'travel',
@@ -14,8 +14,13 @@ const FIXED_CREDITS = [
     'border',
     'places',
     'numbers',
+    'boundary',
+    'countries',
     'advice',
     'maps',
+    'flags',
+    'icons',
+    'font',
 ] as const;
 
 export function DataCredits(): ReactElement {
