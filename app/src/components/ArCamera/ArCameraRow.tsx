@@ -17,8 +17,8 @@ export function ArCameraRow(): ReactElement | null {
     const { t } = useTranslation('guide');
     const styles = useStyles();
     const navigation = useNavigation();
-    const { status } = useCameraPermission();
-    if (status !== 'granted' && status !== 'undetermined') {
+    const { isCameraOffered } = useCameraPermission();
+    if (!isCameraOffered) {
         return null;
     }
     return (

@@ -53,9 +53,9 @@ export function FilterOverlay({ overlay, width }: FilterOverlayProps): ReactElem
                     </View>
                 </>
             )}
-            {stickers.map((sticker, index) => (
+            {stickers.map((sticker) => (
                 <View
-                    key={index}
+                    key={sticker.name}
                     testID="sticker"
                     style={[styles.absolute, scaleStickerBox(sticker, scale)]}
                 >

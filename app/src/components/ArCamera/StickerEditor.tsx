@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { FRAME_SIZE } from '../../domain/arCamera/photoFrame';
+import { findNearestStickerIndex } from '../../domain/arCamera/stickers';
 import { IconButton } from '../ui';
 import { scaleStickerBox } from './scaleBox';
 import { useStyles } from './style';
@@ -18,6 +19,15 @@ const STICKER_TOOLS = [
     { name: 'rotateRight', icon: 'rotate-right', change: { deltaDegrees: 15 } },
 ] as const;
 
+const MOVE_STEP = 20;
+/** A screen reader's alternative to dragging. */
+const MOVE_ACTIONS = [
+    { name: 'moveLeft', change: { deltaX: -MOVE_STEP } },
+    { name: 'moveRight', change: { deltaX: MOVE_STEP } },
+    { name: 'moveUp', change: { deltaY: -MOVE_STEP } },
+    { name: 'moveDown', change: { deltaY: MOVE_STEP } },
+] as const;
+
 interface StickerEditorProps {
     controls: FilterControls;
     width: number;
@@ -27,11 +37,23 @@ interface StickerEditorProps {
 export function StickerEditor({ controls, width }: StickerEditorProps): ReactElement | null {
     const { t } = useTranslation('guide');
     const styles = useStyles();
-    const { stickers, selectedIndex, selectNearestSticker, changeSelectedSticker } = controls;
-    const selectedSticker = stickers[selectedIndex];
-    if (!selectedSticker) {
+    const { stickers, selectedIndex, selectSticker, changeSelectedSticker } = controls;
+    if (stickers.length === 0) {
         return null;
     }
+
+    function handleAccessibilityAction(stickerIndex: number, actionName: string): void {
+        selectSticker(stickerIndex);
+        const moveAction = MOVE_ACTIONS.find(({ name }) => name === actionName);
+        if (moveAction) {
+            changeSelectedSticker(moveAction.change);
+        }
+    }
+
+    const accessibilityActions = [
+        { name: 'activate' },
+        ...MOVE_ACTIONS.map(({ name }) => ({ name, label: t(`sticker.${name}`) })),
+    ];
     const scale = width / FRAME_SIZE.width;
     const gesture = Gesture.Simultaneous(
         Gesture.Pan()
@@ -39,7 +61,9 @@ export function StickerEditor({ controls, width }: StickerEditorProps): ReactEle
             .runOnJS(true)
             .averageTouches(true)
             .minDistance(1)
-            .onBegin(({ x, y }) => selectNearestSticker(x / scale, y / scale))
+            .onBegin(({ x, y }) =>
+                selectSticker(findNearestStickerIndex(stickers, x / scale, y / scale)),
+            )
             .onChange(({ changeX, changeY }) =>
                 changeSelectedSticker({ deltaX: changeX / scale, deltaY: changeY / scale }),
             ),
@@ -58,9 +82,24 @@ export function StickerEditor({ controls, width }: StickerEditorProps): ReactEle
         <>
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} style={StyleSheet.absoluteFill}>
-                    <View
-                        style={[styles.selectionOutline, scaleStickerBox(selectedSticker, scale)]}
-                    />
+                    {stickers.map((sticker, index) => (
+                        <View
+                            key={sticker.name}
+                            accessible
+                            role="button"
+                            aria-label={t(`stickerName.${sticker.name}`)}
+                            aria-selected={index === selectedIndex}
+                            accessibilityActions={accessibilityActions}
+                            onAccessibilityAction={({ nativeEvent }) =>
+                                handleAccessibilityAction(index, nativeEvent.actionName)
+                            }
+                            style={[
+                                styles.absolute,
+                                index === selectedIndex && styles.selectionOutline,
+                                scaleStickerBox(sticker, scale),
+                            ]}
+                        />
+                    ))}
                 </View>
             </GestureDetector>
             <View style={styles.stickerTools}>

@@ -28,7 +28,11 @@ import {
 export type FilterId =
     'postcard' | 'nearby' | 'explorer' | 'lanterns' | 'snacks' | 'seaside' | 'wetland' | 'journey';
 
+type StickerName =
+    'hat' | 'sunglasses' | 'strawberry' | 'dumpling' | 'teacup' | 'locomotive' | 'junk' | 'bee';
+
 export interface Sticker extends StickerPlacement {
+    name: StickerName;
     shape: Shape;
 }
 
@@ -62,8 +66,8 @@ export const FILTERS: [Filter, ...Filter[]] = [
             placeShape(SUNGLASSES, 0, 10, 0.6),
         ]),
         stickers: [
-            { shape: BAMBOO_HAT, x: 150, y: 140, size: 210, degrees: 0 },
-            { shape: SUNGLASSES, x: 150, y: 206, size: 112, degrees: 0 },
+            { name: 'hat', shape: BAMBOO_HAT, x: 150, y: 140, size: 210, degrees: 0 },
+            { name: 'sunglasses', shape: SUNGLASSES, x: 150, y: 206, size: 112, degrees: 0 },
         ],
     },
     {
@@ -76,9 +80,16 @@ export const FILTERS: [Filter, ...Filter[]] = [
         id: 'snacks',
         thumbnail: drawThumbnail('blush', placeShape(STRAWBERRY, 0, 2, 1.3)),
         stickers: [
-            { shape: LARGE_STRAWBERRY, x: 62, y: 80, size: 90, degrees: -15 },
-            { shape: DUMPLING, x: 228, y: 110, size: 110, degrees: 10 },
-            { shape: placeShape(TEACUP, 0, 16, 2.2), x: 66, y: 260, size: 90, degrees: -8 },
+            { name: 'strawberry', shape: LARGE_STRAWBERRY, x: 62, y: 80, size: 90, degrees: -15 },
+            { name: 'dumpling', shape: DUMPLING, x: 228, y: 110, size: 110, degrees: 10 },
+            {
+                name: 'teacup',
+                shape: placeShape(TEACUP, 0, 16, 2.2),
+                x: 66,
+                y: 260,
+                size: 90,
+                degrees: -8,
+            },
         ],
     },
     {
@@ -100,9 +111,16 @@ export const FILTERS: [Filter, ...Filter[]] = [
         id: 'journey',
         thumbnail: drawThumbnail('lime', placeShape(LOCOMOTIVE, 1, 0, 0.65)),
         stickers: [
-            { shape: placeShape(LOCOMOTIVE, 1, 0, 0.8), x: 90, y: 270, size: 130, degrees: -6 },
-            { shape: JUNK, x: 228, y: 190, size: 110, degrees: 4 },
-            { shape: placeShape(BEE, 2, 6, 2), x: 70, y: 80, size: 70, degrees: -10 },
+            {
+                name: 'locomotive',
+                shape: placeShape(LOCOMOTIVE, 1, 0, 0.8),
+                x: 90,
+                y: 270,
+                size: 130,
+                degrees: -6,
+            },
+            { name: 'junk', shape: JUNK, x: 228, y: 190, size: 110, degrees: 4 },
+            { name: 'bee', shape: placeShape(BEE, 2, 6, 2), x: 70, y: 80, size: 70, degrees: -10 },
         ],
     },
 ];

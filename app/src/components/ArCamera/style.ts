@@ -32,12 +32,10 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
         maxHeight: '90%',
     },
     selectionOutline: {
-        position: 'absolute',
         borderWidth: 1.5,
         borderStyle: 'dashed',
         borderColor: colors.white,
         borderRadius: RADIUS.card,
-        pointerEvents: 'none',
     },
     stickerTools: {
         position: 'absolute',

@@ -7,6 +7,8 @@ import { useGateways } from '../../providers/ServicesProvider';
 interface CameraPermission {
     /** Null until it has been read. */
     status: PermissionStatus | null;
+    /** False once the user has refused, which hides the entries to the camera. */
+    isCameraOffered: boolean;
     requestPermission: () => void;
 }
 
@@ -23,6 +25,7 @@ export function useCameraPermission(): CameraPermission {
     );
     return {
         status,
+        isCameraOffered: status === 'granted' || status === 'undetermined',
         requestPermission: () => void cameraPermission.requestPermission().then(setStatus),
     };
 }

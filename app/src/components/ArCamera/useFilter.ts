@@ -1,10 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import {
-    findNearestStickerIndex,
-    transformSticker,
-    type StickerChange,
-} from '../../domain/arCamera/stickers';
+import { transformSticker, type StickerChange } from '../../domain/arCamera/stickers';
 import { FILTERS, type Filter, type Sticker } from './filters';
 
 interface FilterState {
@@ -16,7 +12,7 @@ interface FilterState {
 export interface FilterControls extends FilterState {
     /** Also returns the filter's stickers to their initial placements. */
     selectFilter: (filter: Filter) => void;
-    selectNearestSticker: (x: number, y: number) => void;
+    selectSticker: (index: number) => void;
     changeSelectedSticker: (change: StickerChange) => void;
 }
 
@@ -29,11 +25,7 @@ export function useFilter(): FilterControls {
     return {
         ...state,
         selectFilter: useCallback((filter) => setState(createFilterState(filter)), []),
-        selectNearestSticker: (x, y) =>
-            setState((previous) => ({
-                ...previous,
-                selectedIndex: findNearestStickerIndex(previous.stickers, x, y),
-            })),
+        selectSticker: (selectedIndex) => setState((previous) => ({ ...previous, selectedIndex })),
         changeSelectedSticker: (change) =>
             setState((previous) => ({
                 ...previous,
