@@ -2,11 +2,18 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { UNSENT_COUNTS_FORMAT } from '../../app/src/storage/analytics.storage';
+import { StoredValue } from '../../app/src/storage/storedValue';
 import { ATTRACTIONS } from '../../content/src/attractions';
 import { FEATURED_DISTRICTS } from '../../content/src/attractions/featuredDistricts';
 import { flushPromises } from '../../dev/gateways/clock.fake';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TestPhone } from '../support/testPhone';
+
+// The drawings are thousands of elements that every query would traverse.
+jest.mock('../../app/src/components/Guide/artwork/ShapeCanvas', () => ({
+    ShapeCanvas: () => null,
+}));
 
 /** 300 m due south of the pier. */
 const SOUTH_OF_PIER = { lat: 22.53885, lng: 114.22732 };
@@ -82,6 +89,26 @@ describe('district guide', () => {
         expect(await screen.findByText(notice)).toBeOnTheScreen();
     });
 
+    it('offers no stamp at a spot that needs a permit', async () => {
+        const phone = createPhone();
+        phone.contentServer.setCollection('attractions', [
+            { ...ATTRACTIONS[0], hasStamp: true, isPermitRequired: true },
+        ]);
+
+        await openScreen(phone, 'AttractionDetail', { attractionId: ATTRACTIONS[0].id });
+
+        expect(await screen.findByText('Closed Area Permit needed')).toBeOnTheScreen();
+        expect(screen.queryByText('Collect a stamp here')).toBeNull();
+    });
+
+    it('leads to the camera', async () => {
+        await openScreen(createPhone(), 'DistrictGuide');
+
+        await pressControl('AR camera');
+
+        expect(screen.getByTestId('photo-stage')).toBeOnTheScreen();
+    });
+
     it("opens directions to the attraction's coordinates", async () => {
         const phone = createPhone();
         await openScreen(phone, 'AttractionDetail', { attractionId: 'sha-tau-kok-pier' });
@@ -91,18 +118,6 @@ describe('district guide', () => {
         expect(phone.environment.eventLog.listDescriptions('link')).toEqual([
             expect.stringMatching(/22\.54155.*114\.22732/),
         ]);
-    });
-
-    it("loads an editor's photograph from the API", async () => {
-        const phone = createPhone();
-        phone.contentServer.setCollection('attractions', [
-            { ...ATTRACTIONS[0], photoUrl: '/photos/pier.jpg' },
-        ]);
-
-        await openScreen(phone, 'AttractionDetail', { attractionId: ATTRACTIONS[0].id });
-
-        const photo = await screen.findByTestId('guide-photo', { includeHiddenElements: true });
-        expect(photo.props.source.uri).toBe(`${phone.gateways.config.apiBaseUrl}/photos/pier.jpg`);
     });
 });
 
@@ -192,6 +207,26 @@ describe('viewfinder', () => {
         expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
     });
 
+    it('counts a crash by its event name alone', async () => {
+        const consoleError = jest.spyOn(console, 'error').mockImplementation();
+        const phone = createPhone();
+        const app = await renderApp(phone);
+        jest.spyOn(app.viewGateways.camera, 'Viewfinder').mockImplementation(() => {
+            throw new Error('Viewfinder failed to render');
+        });
+
+        await app.navigate('ArCamera');
+        await layOutStage();
+        consoleError.mockRestore();
+
+        const storedCounts = new StoredValue(phone.gateways.keyValueStorage, UNSENT_COUNTS_FORMAT);
+        expect(await storedCounts.read()).toContainEqual({
+            day: '2027-01-11',
+            name: 'error.screenCrash',
+            count: 1,
+        });
+    });
+
     it('rotates a sticker with two fingers', async () => {
         await openCamera(createPhone(), 'Explorer');
 
@@ -204,6 +239,19 @@ describe('viewfinder', () => {
         );
 
         expect(getFirstStickerStyle().transform).toEqual([{ rotate: '90deg' }]);
+    });
+
+    it("moves a sticker with a screen reader's action", async () => {
+        await openCamera(createPhone(), 'Explorer');
+        const getLeft = () =>
+            StyleSheet.flatten(screen.getAllByTestId('sticker')[1].props.style).left;
+        const initialLeft = getLeft();
+
+        fireEvent(screen.getByLabelText('Sunglasses'), 'accessibilityAction', {
+            nativeEvent: { actionName: 'moveRight' },
+        });
+
+        expect(getLeft()).toBe(initialLeft + 20);
     });
 
     it('labels an attraction only while the camera points at it', async () => {

@@ -80,7 +80,7 @@ export const storedAttractionSchema = defineItem({
     lng: longitudeSchema,
     /** Null when it is not known whether a Closed Area Permit is needed. */
     isPermitRequired: z.boolean().nullable(),
-    /** Whether the stamp card includes this attraction. */
+    /** Takes effect only when `isPermitRequired` is false; see `isStampSpot`. */
     hasStamp: z.boolean(),
     ...pictureShape,
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Attraction } from '@waypost/common';
+import { isStampSpot, type Attraction } from '@waypost/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -75,7 +75,7 @@ export function AttractionCard({ attraction, variant }: AttractionCardProps): Re
                         color="warningText"
                     />
                 )}
-                {attraction.hasStamp && (
+                {isStampSpot(attraction) && (
                     <StatusLine icon="stamper" label={t('stamp.short')} color="link" />
                 )}
             </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Attraction } from '@waypost/common';
+import { isStampSpot, type Attraction } from '@waypost/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,7 +48,7 @@ function AttractionDetails({ attraction }: { attraction: Attraction }): ReactEle
             </View>
             <PermitNotice attraction={attraction} />
             <AppText selectable>{attraction.body}</AppText>
-            {attraction.hasStamp && (
+            {isStampSpot(attraction) && (
                 <RowGroup>
                     <ListRow
                         icon="stamper"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { ATTRACTION_LISTS, type AttractionList } from '@waypost/common';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import { useCollection } from '../../providers/useCollection';
 import { MapToggle } from '../Map/MapToggle';
 import { useMeasuredSize } from '../Map/useMeasuredSize';
 import {
-    IconButton,
     ResourceView,
     Screen,
     TopTabs,
@@ -20,13 +18,13 @@ import {
 import { AttractionGrid } from './AttractionGrid';
 import { AttractionListMap } from './AttractionListMap';
 import { DistrictHero } from './DistrictHero';
+import { GuideShortcuts } from './GuideShortcuts';
 import { useStyles } from './style';
 
 export function DistrictGuideScreen(): ReactElement {
     const { t } = useTranslation('guide');
     const styles = useStyles();
     const layout = useLayoutStyles();
-    const navigation = useNavigation();
     const paddingBottom = useBottomInset();
     const collection = useCollection('attractions');
     const districts = useCollection('featured-districts');
@@ -58,16 +56,7 @@ export function DistrictGuideScreen(): ReactElement {
         <Screen
             title={t('title')}
             isScrollable={false}
-            headerActions={
-                <>
-                    <IconButton
-                        icon="stamper"
-                        label={t('stamp.open')}
-                        onPress={() => navigation.navigate('StampCard')}
-                    />
-                    <MapToggle isMapShown={isMapShown} onChange={setIsMapShown} />
-                </>
-            }
+            headerActions={<MapToggle isMapShown={isMapShown} onChange={setIsMapShown} />}
         >
             {isMapShown ? (
                 <>
@@ -82,11 +71,11 @@ export function DistrictGuideScreen(): ReactElement {
                         ref={scrollViewRef}
                         stickyHeaderIndices={[1]}
                         refreshControl={refreshControl}
-
                         contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
                     >
                         <View onLayout={handleHeroLayout}>
                             <DistrictHero />
+                            <GuideShortcuts />
                         </View>
                         <View style={styles.stickyTabs}>{tabs}</View>
                         <View style={layout.column}>

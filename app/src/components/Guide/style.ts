@@ -12,6 +12,7 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
     heroPicture: { aspectRatio: 16 / 9 },
     heroText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
     heroArrow: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.mint },
+    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.md },
     fullWidth: { flex: 1, marginHorizontal: -PAGE_MARGIN },
     scrollContent: { paddingHorizontal: PAGE_MARGIN },
     stickyTabs: { paddingVertical: SPACING.sm, backgroundColor: colors.page },

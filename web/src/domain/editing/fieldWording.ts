@@ -40,7 +40,10 @@ const FIELD_WORDING: Record<string, FieldWording> = {
     finishName: { label: 'Finish' },
     geometry: { label: 'Shape' },
     hasMetronome: { label: 'Show the CPR metronome' },
-    hasStamp: { label: 'On the stamp card', hint: 'Only for spots that need no permit.' },
+    hasStamp: {
+        label: 'On the stamp card',
+        hint: 'It counts only when “Closed Area Permit needed” is No, so that anyone can finish the card.',
+    },
     helplineIds: { label: 'Helplines to offer', references: 'helplines' },
     imageUrls: { label: 'Image addresses', entryLabel: 'Image address' },
     introduction: { isMultiline: true },
