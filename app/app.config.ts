@@ -66,6 +66,7 @@ const config: ExpoConfig = {
             'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
+            'android.permission.WRITE_SETTINGS',
         ],
     },
     plugins: [

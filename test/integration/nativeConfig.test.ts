@@ -75,6 +75,7 @@ describe('Android', () => {
             'READ_MEDIA_VISUAL_USER_SELECTED',
             'RECORD_AUDIO',
             'SYSTEM_ALERT_WINDOW',
+            'WRITE_SETTINGS',
         ]);
     });
 
