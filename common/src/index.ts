@@ -2,6 +2,7 @@ export * from './alerting';
 export * from './analytics';
 export * from './content';
 export * from './districts';
+export * from './durations';
 export * from './editing';
 export * from './fields';
 export * from './geometry';

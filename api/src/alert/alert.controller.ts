@@ -1,5 +1,6 @@
 import { Controller, Get, Req, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiQuery } from '@nestjs/swagger';
+import { HOUR_MS } from '@waypost/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Public } from '../auth/access.decorators';
@@ -12,7 +13,7 @@ import { ALERTS_TOPIC } from './alertWriter.service';
 import { AlertsQueryDto, AlertsResponseDto } from './interfaces/alert.dto';
 
 /** Alerts leave the history without a write, so the cache is also rebuilt this often. */
-const HISTORY_REFRESH_MS = 60 * 60 * 1000;
+const HISTORY_REFRESH_MS = HOUR_MS;
 
 @Controller('alerts')
 @Public()

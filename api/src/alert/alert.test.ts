@@ -1,4 +1,4 @@
-import { alertsResponseSchema } from '@waypost/common';
+import { alertsResponseSchema, DAY_MS } from '@waypost/common';
 import { DataSource } from 'typeorm';
 
 import { waitUntil } from '../../../dev/api/waitUntil';
@@ -10,8 +10,6 @@ import {
 } from '../../../test/fixtures/alertDrafts';
 import { setUpTestApi, TestApi } from '../../../test/support/testApi';
 import { AlertSyncService } from './alertSync.service';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const api = setUpTestApi({ environment: { WORKER_CONCURRENCY: '0' } });
 let editor: AlertEditor;

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
     ALERT_HISTORY_MS,
     ALERT_SEARCH_FIELDS,
+    DAY_MS,
     localizeItem,
     type AlertsResponse,
     type Language,
@@ -12,7 +13,7 @@ import { Clock } from '../gateway/clock';
 import { AlertEntity, toStoredAlert } from './interfaces/alert.entity';
 
 /** Traffic news ends within hours and arrives all day, so 30 days of it would swamp a phone. */
-export const TRAFFIC_NEWS_HISTORY_MS = 24 * 60 * 60 * 1000;
+export const TRAFFIC_NEWS_HISTORY_MS = DAY_MS;
 
 const IS_IN_HISTORY = `(
     alert.ends_at IS NULL

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@waypost/common';
+
 import { getStaffLogin, seedStaffLogins } from '../../../dev/api/staffLogins';
 import { setUpTestApi } from '../../../test/support/testApi';
 
-const MINUTE_MS = 60_000;
 const NEW_PASSWORD = 'a new long password';
 const editorLogin = getStaffLogin('editor');
 
@@ -135,13 +136,11 @@ describe('password change', () => {
 
     async function changePassword(overrides: object = {}) {
         const editor = await api.logIn('editor');
-        const response = await editor
-            .put('/staff/me/password')
-            .send({
-                currentPassword: editorLogin.password,
-                newPassword: NEW_PASSWORD,
-                ...overrides,
-            });
+        const response = await editor.put('/staff/me/password').send({
+            currentPassword: editorLogin.password,
+            newPassword: NEW_PASSWORD,
+            ...overrides,
+        });
         return { editor, response };
     }
 

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { MINUTE_MS } from '@waypost/common';
 import { DataSource } from 'typeorm';
 
 import { Clock } from '../gateway/clock';
 import { createRateLimitException } from '../http/limits';
 import { KeyService } from '../key/key.service';
 
-const WINDOW_MS = 15 * 60 * 1000;
+const WINDOW_MS = 15 * MINUTE_MS;
 const MAX_ATTEMPTS_PER_EMAIL_AND_ADDRESS = 10;
 const MAX_ATTEMPTS_PER_ADDRESS = 100;
 const MAX_ATTEMPTS_PER_EMAIL = 100;

@@ -1,12 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { FEED_POLL_INTERVAL_MINUTES, type FeedHealth, type FeedName } from '@waypost/common';
+import {
+    FEED_POLL_INTERVAL_MINUTES,
+    MINUTE_MS,
+    type FeedHealth,
+    type FeedName,
+} from '@waypost/common';
 import { DataSource } from 'typeorm';
 
 import { Clock } from '../gateway/clock';
 import { FeedFetcher } from './feedFetcher';
 import { FeedStateEntity } from './interfaces/feedState.entity';
 
-const MINUTE_MS = 60_000;
 /** Well above the longest request timeout. */
 const LOCK_DURATION_MS = MINUTE_MS;
 const OVERDUE_INTERVAL_COUNT = 3;

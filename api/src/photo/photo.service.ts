@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { Injectable, NotFoundException, UnprocessableEntityException } from '@nestjs/common';
-import type { UploadedPhoto } from '@waypost/common';
+import { DAY_MS, type UploadedPhoto } from '@waypost/common';
 import sharp from 'sharp';
 import { DataSource } from 'typeorm';
 
@@ -10,7 +10,7 @@ import { Clock } from '../gateway/clock';
 import { PhotoEntity } from './interfaces/photo.entity';
 
 /** Leaves time to save the form for which a photo was uploaded. */
-export const UNUSED_PHOTO_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+export const UNUSED_PHOTO_RETENTION_MS = 7 * DAY_MS;
 
 const MAX_INPUT_PIXEL_COUNT = 100_000_000;
 const MAX_SIDE_PIXELS = 1600;

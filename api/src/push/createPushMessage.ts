@@ -1,9 +1,7 @@
-import { createNotificationText, type Language, type StoredAlert } from '@waypost/common';
+import { createNotificationText, HOUR_MS, type Language, type StoredAlert } from '@waypost/common';
 
 import type { PushFanOutEntity } from './interfaces/pushFanOut.entity';
 import type { PushMessage } from './interfaces/pushSender.interface';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** How long a notification stays useful to a phone that was offline when it was queued. */
 const LIFETIMES_MS = {

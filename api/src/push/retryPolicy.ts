@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@waypost/common';
+
 /** With the delays below, a device is tried for about an hour. */
 export const MAX_ATTEMPT_COUNT = 14;
 
 const INITIAL_DELAY_MS = 1000;
-const MAX_DELAY_MS = 10 * 60 * 1000;
+const MAX_DELAY_MS = 10 * MINUTE_MS;
 
 /** Exponential backoff with up to 50% jitter, and never earlier than the server asked. */
 export function calculateRetryDelayMs(

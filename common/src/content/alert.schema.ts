@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '../durations';
 import { countryCodeSchema, dateTimeSchema } from '../fields';
 import { createServedSchema, defineItem, text, type ServedItem } from './defineItem';
 
@@ -45,7 +46,7 @@ export const alertsResponseSchema = z.object({
 export type AlertsResponse = z.infer<typeof alertsResponseSchema>;
 
 /** Withdrawn and expired alerts stay in the history for this long. */
-export const ALERT_HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
+export const ALERT_HISTORY_MS = 30 * DAY_MS;
 
 export function isAlertActive(
     alert: Pick<Alert, 'expiresAt' | 'withdrawnAt'>,

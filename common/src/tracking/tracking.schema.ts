@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '../durations';
 import { dateTimeSchema, idSchema, latitudeSchema, longitudeSchema } from '../fields';
 import { mobileNumberSchema } from './phoneNumber';
 
-export const TRACKING_DURATION_MS = 24 * 60 * 60 * 1000;
+export const TRACKING_DURATION_MS = DAY_MS;
+/** How long the server keeps an expired session that has `isRetentionExtended`. */
+export const EXTENDED_RETENTION_MS = 7 * DAY_MS;
 export const MAX_POINTS_PER_UPLOAD = 500;
 export const SESSION_ID_LENGTH = 21;
 

@@ -1,4 +1,4 @@
-import type { FeedName } from '@waypost/common';
+import { HOUR_MS, type FeedName } from '@waypost/common';
 
 /** The responses that stand in for the official feeds. */
 export interface FeedReplay {
@@ -7,7 +7,6 @@ export interface FeedReplay {
     getResponse(name: FeedName, query: Record<string, string>): Promise<string>;
 }
 
-const HOUR_MS = 60 * 60 * 1000;
 const HONG_KONG_OFFSET_MS = 8 * HOUR_MS;
 
 /** The start of the current hour. Replayed times use it, so a poll rarely changes an alert. */

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
     createCollectionResponseSchema,
+    MINUTE_MS,
     type CollectionName,
     type CollectionResponse,
 } from '@waypost/common';
 
-import { MINUTE_MS } from '../domain/formatTime';
 import { requestJson } from './apiClient';
 
 const RETRY_INTERVAL_MS = 15_000;

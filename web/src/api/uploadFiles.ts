@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@waypost/common';
 import type { z } from 'zod';
 
 import { formatMegabytes } from '../domain/formatText';
-import { MINUTE_MS } from '../domain/formatTime';
 import { ApiError, requestJson, type RequestOptions } from './apiClient';
 
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;

@@ -1,6 +1,5 @@
-import type { RescueSession } from '@waypost/common';
+import { MINUTE_MS, type RescueSession } from '@waypost/common';
 
-import { MINUTE_MS } from './formatTime';
 import { calculateSessionAges, mergeRefresh, splitRouteAtGaps } from './rescue';
 
 const START = '2027-01-11T00:00:00.000Z';

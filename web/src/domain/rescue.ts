@@ -1,6 +1,9 @@
-import type { RescueSearchResponse, RescueSession, TrackingPoint } from '@waypost/common';
-
-import { MINUTE_MS } from './formatTime';
+import {
+    MINUTE_MS,
+    type RescueSearchResponse,
+    type RescueSession,
+    type TrackingPoint,
+} from '@waypost/common';
 
 /** A phone uploads every 5 minutes, so this is three missed uploads. */
 export const STALE_AGE_MS = 15 * MINUTE_MS;

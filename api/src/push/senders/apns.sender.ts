@@ -1,4 +1,5 @@
 import { JwtService } from '@nestjs/jwt';
+import { MINUTE_MS } from '@waypost/common';
 
 import type {
     ApnsEnvironment,
@@ -24,7 +25,7 @@ const APNS_ORIGINS: Record<ApnsEnvironment, string> = {
 };
 
 /** APNs refuses a provider token older than 60 minutes, and renewals under 20 minutes apart. */
-const PROVIDER_TOKEN_LIFETIME_MS = 40 * 60 * 1000;
+const PROVIDER_TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
 
 function createPayload({ title, body, type, data }: PushMessage): string {
     const isUrgent = type === 'emergency' || type === 'weather';

@@ -1,8 +1,7 @@
-import { TRACKING_DURATION_MS, type TrackingPoint } from '@waypost/common';
+import { EXTENDED_RETENTION_MS, TRACKING_DURATION_MS, type TrackingPoint } from '@waypost/common';
 import { Mutex } from 'async-mutex';
 
 import { Emitter } from '../../domain/observableValue';
-import { DAY_MS } from '../../domain/time';
 import { advanceSessionClock, type SessionClock } from '../../domain/tracking/sessionClock';
 import type { Gateways } from '../../gateways/gateways';
 import { StoredValue } from '../../storage/storedValue';
@@ -14,8 +13,6 @@ import {
     type TrackingRecord,
 } from '../../storage/tracking.storage';
 import { TrackingQueue } from '../../storage/trackingQueue';
-
-const EXTENDED_RETENTION_MS = 7 * DAY_MS;
 
 export function getExpiryMs(session: Session): number {
     return session.startedAtMs + TRACKING_DURATION_MS;

@@ -1,13 +1,12 @@
 import { Button, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
 import { mdiBellCheckOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
-import { ALERT_TYPES, type ManagedAlert } from '@waypost/common';
+import { ALERT_TYPES, MINUTE_MS, type ManagedAlert } from '@waypost/common';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 
 import { alertListQuery } from '../../api/alerts.api';
 import { filterAlerts, type AlertFilter } from '../../domain/alerts/describeAlert';
-import { MINUTE_MS } from '../../domain/formatTime';
 import { EmptyState, Icon, PageHeader, Pager, QueryView, RowList, useNow } from '../ui';
 import { AlertRow } from './AlertRow';
 import { ALERT_TYPE_STYLES } from './alertTypes';

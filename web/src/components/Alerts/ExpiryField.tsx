@@ -1,7 +1,8 @@
 import { Button, Group, TextInput } from '@mantine/core';
+import { DAY_MS, HOUR_MS } from '@waypost/common';
 import type { ReactElement } from 'react';
 
-import { DAY_MS, formatDateTimeInput, HOUR_MS } from '../../domain/formatTime';
+import { formatDateTimeInput } from '../../domain/formatTime';
 import { useNow } from '../ui';
 import type { AlertFieldProps } from './ClassificationFields';
 

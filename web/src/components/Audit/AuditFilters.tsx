@@ -1,9 +1,9 @@
 import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { auditSearchRequestSchema, type AuditSearchRequest } from '@waypost/common';
+import { auditSearchRequestSchema, DAY_MS, type AuditSearchRequest } from '@waypost/common';
 import type { ReactElement } from 'react';
 
-import { DAY_MS, parseDateTimeInput } from '../../domain/formatTime';
+import { parseDateTimeInput } from '../../domain/formatTime';
 import { validateForm } from '../../domain/validateForm';
 import { FieldGrid, Panel } from '../ui';
 import { ACTION_FILTERS } from './auditActions';
