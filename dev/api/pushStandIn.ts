@@ -33,7 +33,7 @@ function serveEventStreams(fastify: FastifyInstance, streams: Set<ServerResponse
 export async function createPushStandIn(): Promise<StandIn> {
     const streams = new Set<ServerResponse>();
     const fakeSender: PushSender = {
-        async send({ token }, { data, type, title, body }) {
+        async sendNotification({ token }, { data, type, title, body }) {
             if (token === EVENT_STREAM_TOKEN) {
                 const event = { id: data.alertId, version: data.version, type, title, body };
                 streams.forEach((stream) => stream.write(`data: ${JSON.stringify(event)}\n\n`));

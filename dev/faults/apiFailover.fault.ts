@@ -7,7 +7,7 @@ import { queryDatabase } from '../api/database';
 import { ProductionApi } from '../api/productionApi';
 import { waitUntil } from '../api/waitUntil';
 import { PostgresCluster } from './postgresCluster';
-import { UploadFleet } from './uploadFleet';
+import { UploadGenerator } from './uploadGenerator';
 
 /** Long enough that every idle worker fails to poll for jobs more than 10 times. */
 const OUTAGE_MS = 30_000;
@@ -16,9 +16,9 @@ const POINTS_PER_PHASE = 5000;
 /** Success, a failed connection, and the answer while the database is down. */
 const EXPECTED_STATUSES = [0, 200, 201, 503];
 
-async function waitForUploads(fleet: UploadFleet): Promise<void> {
-    const targetCount = fleet.acknowledgedPoints.length + POINTS_PER_PHASE;
-    await waitUntil(() => fleet.acknowledgedPoints.length >= targetCount);
+async function waitForUploads(generator: UploadGenerator): Promise<void> {
+    const targetCount = generator.acknowledgedPoints.length + POINTS_PER_PHASE;
+    await waitUntil(() => generator.acknowledgedPoints.length >= targetCount);
 }
 
 async function waitForBackgroundRecovery(databaseUrl: string, apiCount: number): Promise<void> {
@@ -59,42 +59,46 @@ export async function runFault(): Promise<string> {
     const cluster = await PostgresCluster.create();
     const firstApi = await ProductionApi.create(cluster.databaseUrl);
     const apis = [firstApi, await ProductionApi.create(cluster.databaseUrl)];
-    const fleet = new UploadFleet(apis);
+    const generator = new UploadGenerator(apis);
     try {
         await cluster.start();
         await Promise.all(apis.map((api) => api.start()));
-        fleet.start();
-        await waitForUploads(fleet);
+        generator.start();
+        await waitForUploads(generator);
 
         await firstApi.stop('SIGKILL');
-        await waitForUploads(fleet);
+        await waitForUploads(generator);
         await firstApi.start();
-        await waitForUploads(fleet);
+        await waitForUploads(generator);
 
         await cluster.crash();
         await sleep(OUTAGE_MS);
         assert.equal(await firstApi.isReady(), false, '/ready must fail without the database');
         await cluster.start();
         await Promise.all(apis.map((api) => waitUntil(() => api.isReady())));
-        await waitForUploads(fleet);
+        await waitForUploads(generator);
         await waitForBackgroundRecovery(cluster.databaseUrl, apis.length);
 
         assert.equal(await firstApi.stop('SIGTERM'), 0, 'exit code after SIGTERM must be 0');
-        await waitForUploads(fleet);
-        await fleet.stop();
+        await waitForUploads(generator);
+        await generator.stop();
 
-        await assertStoredOnce(cluster.databaseUrl, fleet.acknowledgedPoints);
+        await assertStoredOnce(cluster.databaseUrl, generator.acknowledgedPoints);
         assert.deepEqual(
-            [...new Set(fleet.statuses)].filter((status) => !EXPECTED_STATUSES.includes(status)),
+            [...new Set(generator.statuses)].filter(
+                (status) => !EXPECTED_STATUSES.includes(status),
+            ),
             [],
         );
-        const failureCount = fleet.statuses.filter((status) => [0, 503].includes(status)).length;
+        const failureCount = generator.statuses.filter((status) =>
+            [0, 503].includes(status),
+        ).length;
         return (
-            `${fleet.acknowledgedPoints.length} acknowledged points stored once; ` +
+            `${generator.acknowledgedPoints.length} acknowledged points stored once; ` +
             `${failureCount} failed requests retried`
         );
     } finally {
-        await fleet.stop();
+        await generator.stop();
         await Promise.all(apis.map((api) => api.dispose()));
         await cluster.dispose();
     }

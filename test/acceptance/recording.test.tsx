@@ -74,7 +74,7 @@ it('check 3: 3 fixes 60 m off the trail give one vibration and one notification'
     const { phone } = await openRecord();
     const { eventLog } = phone.environment;
 
-    await act(() => phone.strayFromRoute([0, 60, 60, 60, 60, 60, 60]));
+    await act(() => phone.leaveRoute([0, 60, 60, 60, 60, 60, 60]));
 
     expect(eventLog.listDescriptions('vibration')).toEqual(['warning']);
     expect(eventLog.listDescriptions('notification')).toEqual([

@@ -60,11 +60,11 @@ it('counts the 24 hours from an offline Start, not from the registration', async
 it('removes the session on reconnection after an offline Stop', async () => {
     const hiker = await new ApiHiker(api).start();
     await hiker.setOnline(false);
-    const stopping = hiker.stop();
+    const stopPromise = hiker.stop();
     expect(await hiker.findSessions()).toHaveLength(1);
 
     await hiker.setOnline(true);
-    await stopping;
+    await stopPromise;
 
     expect(await hiker.findSessions()).toEqual([]);
 });
@@ -85,7 +85,7 @@ describe.each([
     it('shows the newest position with its true age', async () => {
         const hiker = await trackWithClockFault();
         await hiker.reportFixes(30 * SECOND_MS, SUMMIT);
-        hiker.passTime(2 * MINUTE_MS);
+        hiker.advanceClocks(2 * MINUTE_MS);
 
         await hiker.tracking.uploadNow();
 
@@ -109,9 +109,9 @@ describe.each([
     it('keeps the session for 24 real hours', async () => {
         const hiker = await trackWithClockFault();
 
-        hiker.passTime(DAY_MS - 21 * MINUTE_MS);
+        hiker.advanceClocks(DAY_MS - 21 * MINUTE_MS);
         expect(await hiker.findSessions()).toHaveLength(1);
-        hiker.passTime(MINUTE_MS);
+        hiker.advanceClocks(MINUTE_MS);
         expect(await hiker.findSessions()).toEqual([]);
     });
 });
@@ -132,7 +132,7 @@ it('gives the phone and the rescuer the same last contact after 15 min without a
 it('lets the hiker delete a route that was kept after expiry', async () => {
     const hiker = await new ApiHiker(api).start({ isRetentionExtended: true });
     await hiker.reportFixes(MINUTE_MS);
-    hiker.passTime(2 * DAY_MS);
+    hiker.advanceClocks(2 * DAY_MS);
     await hiker.tracking.refresh();
     expect(await hiker.findSessions()).toMatchObject([{ state: 'expired' }]);
 

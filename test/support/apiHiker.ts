@@ -28,7 +28,7 @@ export class ApiHiker {
     ) {
         this.client = new TrackingClient(api);
         this.number = this.client.phone;
-        // Freezes the API's clock, so that it moves only with `passTime`.
+        // Freezes the API's clock, so that it moves only with `advanceClocks`.
         api.clock.advance(0);
         this.phone = new TestPhone({ apiBaseUrl: api.url }, this.serverTimeMs + clockErrorMs);
         this.phone.environment.permissions.setAllStatuses('granted');
@@ -60,7 +60,7 @@ export class ApiHiker {
         await this.waitForRequests();
     }
 
-    passTime(durationMs: number) {
+    advanceClocks(durationMs: number) {
         this.api.clock.advance(durationMs);
         this.phone.gateways.clock.shiftTime(durationMs);
     }
@@ -68,7 +68,7 @@ export class ApiHiker {
     /** Lets `durationMs` pass, with a fix at the end of every 30 s. */
     async reportFixes(durationMs: number, position: FixFields = TRAILHEAD) {
         for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 30 * SECOND_MS) {
-            this.passTime(30 * SECOND_MS);
+            this.advanceClocks(30 * SECOND_MS);
             await this.phone.gateways.location.setPosition(position);
         }
     }

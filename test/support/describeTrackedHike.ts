@@ -22,7 +22,7 @@ async function replayWithOutage(hiker: ApiHiker, fixes: Fix[]) {
     for (const recordedFix of fixes) {
         const fix = { ...recordedFix, t: recordedFix.t + offsetMs };
         const isInOutage = fix.t >= outageStartMs && fix.t < outageStartMs + HOUR_MS;
-        hiker.passTime(fix.t - clock.getTimeMs());
+        hiker.advanceClocks(fix.t - clock.getTimeMs());
         await hiker.setOnline(!isInOutage);
         await location.emitFixes([fix]);
         if (isInOutage) {

@@ -65,7 +65,7 @@ export class RecordingPhone extends TestPhone {
     }
 
     /** One fix every 10 s at each distance north of `STRAIGHT_ROUTE`. */
-    async strayFromRoute(distancesM: readonly number[], eastM = 500) {
+    async leaveRoute(distancesM: readonly number[], eastM = 500) {
         for (const distanceM of distancesM) {
             await this.environment.clock.advance(10_000);
             await this.gateways.location.setPosition(convertOffset([eastM, distanceM]));

@@ -36,7 +36,7 @@ export class AlertController {
     @ApiQuery({ type: AlertsQueryDto })
     @ApiOkResponse({ type: AlertsResponseDto })
     listAlerts(@Req() request: FastifyRequest, @Res() reply: FastifyReply): Promise<void> {
-        return this.cache.send(request, reply, request.url, async () => {
+        return this.cache.sendResponse(request, reply, request.url, async () => {
             const { since, lang } = parseInput(AlertsQueryDto.schema, request.query);
             return this.alertQuery.getAlertsResponse(since ? new Date(since) : null, lang);
         });

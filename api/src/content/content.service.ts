@@ -45,7 +45,7 @@ export class ContentService {
         name: CollectionName,
         language: Language,
     ): Promise<void> {
-        return this.caches[name].send(request, reply, language, () =>
+        return this.caches[name].sendResponse(request, reply, language, () =>
             this.loadResponse(name, language),
         );
     }

@@ -68,10 +68,10 @@ class SyncPlanner implements SyncPlan {
         const fields = row && !row.isRemoved ? listChangedFields(row.item, item) : null;
         if (row && fields?.length === 0 && !isSampleSwitch(row, this.options)) {
             this.summary.unchangedCount += 1;
-            this.move(row, position);
+            this.planPosition(row, position);
         } else if (row && isProtected(row, this.options)) {
-            this.keep(row);
-            this.move(row, position);
+            this.reportKeptEdit(row);
+            this.planPosition(row, position);
         } else {
             if (fields) {
                 this.summary.changed.push({ ...createReference(item), fields });
@@ -84,21 +84,21 @@ class SyncPlanner implements SyncPlan {
 
     planRemoval(row: ItemRow): void {
         if (isProtected(row, this.options)) {
-            this.keep(row);
+            this.reportKeptEdit(row);
         } else {
             this.summary.removed.push(createReference(row.item));
             this.write({ item: row.item, position: row.position, isRemoved: true }, row);
         }
     }
 
-    private keep({ item, editorAction, editedBy }: ItemRow): void {
+    private reportKeptEdit({ item, editorAction, editedBy }: ItemRow): void {
         if (editorAction && editedBy) {
             this.summary.kept.push({ ...createReference(item), action: editorAction, editedBy });
         }
     }
 
     /** An import's order stays until the next import. */
-    private move(row: ItemRow, position: number): void {
+    private planPosition(row: ItemRow, position: number): void {
         const isOrderProtected = row.source === 'import' && this.options.source !== 'import';
         if (row.position !== position && !isOrderProtected) {
             this.rowsToWrite.push({ ...row, position });

@@ -41,7 +41,7 @@ export class ResponseCache {
         this.revisionCheck = null;
     }
 
-    async send(
+    async sendResponse(
         request: FastifyRequest,
         reply: FastifyReply,
         key: string,

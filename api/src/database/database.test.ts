@@ -20,8 +20,8 @@ afterAll(async () => {
     await database.drop();
 });
 
-function runTransaction(work: (manager: EntityManager) => Promise<void>) {
-    return firstApi.application.get(DataSource).transaction(work);
+function runTransaction(callback: (manager: EntityManager) => Promise<void>) {
+    return firstApi.application.get(DataSource).transaction(callback);
 }
 
 function subscribe(api: TestApi, topic: string) {

@@ -216,8 +216,12 @@ describe('feed health', () => {
         );
     }
 
-    it('is off without a URL, and waiting before the first poll', async () => {
-        expect(await getStatuses()).toMatchObject({ weather: 'off', traffic: 'waiting' });
+    it('is off without a URL', async () => {
+        expect(await getStatuses()).toMatchObject({ weather: 'off' });
+    });
+
+    it('is waiting before the first poll', async () => {
+        expect(await getStatuses()).toMatchObject({ traffic: 'waiting' });
     });
 
     it('recovers when an editor requests a poll that succeeds', async () => {

@@ -55,13 +55,13 @@ export function createWarnings(
 
 /** Recovers the statements of stored warnings, for a poll that could not fetch new ones. */
 export function extractStatements(warnings: StoredWarning[]): WarningStatements {
-    const extract = (language: 'en' | 'zh-Hant'): WarningStatement[] =>
+    const extractStatements = (language: 'en' | 'zh-Hant'): WarningStatement[] =>
         warnings.map(({ code, issuedAt, paragraphs }) => ({
             code,
             updatedAt: issuedAt,
             paragraphs: paragraphs[language],
         }));
-    return { english: extract('en'), chinese: extract('zh-Hant') };
+    return { english: extractStatements('en'), chinese: extractStatements('zh-Hant') };
 }
 
 /** Each signal has its own id, so every step from No. 1 to No. 10 is a new alert and notifies. */

@@ -60,19 +60,20 @@ function renameFacility(id, name) {
 describe('upload', () => {
     const upload = (endpoint, text, query) =>
         editor.post(endpoint).query(query).attach('file', Buffer.from(text), '設施.csv');
-    const preview = (text, query = {}) =>
+    const previewImport = (text, query = {}) =>
         upload(EDITING_PATHS.getImportPreviewPath('facilities'), text, query);
-    const commit = (text, query) => upload(EDITING_PATHS.getImportPath('facilities'), text, query);
+    const commitImport = (text, query) =>
+        upload(EDITING_PATHS.getImportPath('facilities'), text, query);
 
     async function previewAndCommit(text, query = {}) {
-        const { digest } = (await preview(text, query)).body;
-        return commit(text, { ...query, digest });
+        const { digest } = (await previewImport(text, query)).body;
+        return commitImport(text, { ...query, digest });
     }
 
     it('previews what is added, changed and removed', async () => {
         const text = createCsv('a b c d f').replace('Station a', 'Renamed');
 
-        const { body } = await preview(text, { mode: 'replace' });
+        const { body } = await previewImport(text, { mode: 'replace' });
 
         expect(importPreviewSchema.parse(body)).toMatchObject({
             added: [{ id: 'f', label: 'Station f' }],
@@ -83,7 +84,7 @@ describe('upload', () => {
     });
 
     it('changes nothing in a preview', async () => {
-        await preview(createCsv('f')).expect(200);
+        await previewImport(createCsv('f')).expect(200);
 
         expect(await getServedIds()).toBe('a b c d e');
     });
@@ -96,10 +97,10 @@ describe('upload', () => {
 
     it('refuses a commit that would differ from its preview', async () => {
         const text = createCsv('a').replace('Station a', 'Renamed');
-        const { digest } = (await preview(text, { shouldOverwriteEdits: true })).body;
+        const { digest } = (await previewImport(text, { shouldOverwriteEdits: true })).body;
         await renameFacility('a', 'Mine');
 
-        await commit(text, { shouldOverwriteEdits: true, digest }).expect(409);
+        await commitImport(text, { shouldOverwriteEdits: true, digest }).expect(409);
     });
 
     it('refuses a large removal that is not confirmed', async () => {
@@ -118,7 +119,9 @@ describe('upload', () => {
     });
 
     it('answers an invalid file with the location of the error', async () => {
-        const { body } = await preview(createCsv('a').replace('22.28875', 'north')).expect(422);
+        const { body } = await previewImport(createCsv('a').replace('22.28875', 'north')).expect(
+            422,
+        );
 
         expect(body.errors).toEqual([
             { path: '設施.csv, row 2, column lat', message: expect.stringContaining('"north"') },

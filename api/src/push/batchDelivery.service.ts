@@ -120,7 +120,7 @@ export class BatchDeliveryService {
             return { status: 'rejected', reason: `platform ${platform} has no credentials` };
         }
         try {
-            return await sender.send(device, message);
+            return await sender.sendNotification(device, message);
         } catch (error) {
             return { status: 'retryable', reason: String(error) };
         }

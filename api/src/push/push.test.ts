@@ -104,20 +104,37 @@ describe('recipients', () => {
         expect(await listReceivedTitles()).toEqual(['Emergency: Hill fire']);
     });
 
-    it('notifies again from amber to red, and not of a spelling fix or a withdrawal', async () => {
+    it('notifies again from amber to red', async () => {
         await registerDevice();
-        let alert = await editor.publish();
+        const alert = await editor.publish();
+        await api.waitForJobs();
 
-        for (const changes of [{ level: 'red' as const }, { body: { en: 'Take care' } }]) {
-            await api.waitForJobs();
-            alert = await editor.update(alert, changes);
-        }
-        await editor.withdraw(alert);
+        await editor.update(alert, { level: 'red' });
 
         expect(await listReceivedTitles()).toEqual([
             'Amber travel alert: Nepal',
             'Red travel alert: Nepal',
         ]);
+    });
+
+    it('does not notify of a spelling fix', async () => {
+        await registerDevice();
+        const alert = await editor.publish();
+        await api.waitForJobs();
+
+        await editor.update(alert, { body: { en: 'Take care' } });
+
+        expect(await listReceivedTitles()).toEqual(['Amber travel alert: Nepal']);
+    });
+
+    it('does not notify of a withdrawal', async () => {
+        await registerDevice();
+        const alert = await editor.publish();
+        await api.waitForJobs();
+
+        await editor.withdraw(alert);
+
+        expect(await listReceivedTitles()).toEqual(['Amber travel alert: Nepal']);
     });
 
     it("queues nothing when the alert's transaction rolls back", async () => {

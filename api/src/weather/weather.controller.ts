@@ -32,7 +32,7 @@ export class WeatherController {
         @Req() request: FastifyRequest,
         @Res() reply: FastifyReply,
     ): Promise<void> {
-        return this.cache.send(request, reply, `${lang} ${district}`, () =>
+        return this.cache.sendResponse(request, reply, `${lang} ${district}`, () =>
             this.weatherService.getWeather(district, lang),
         );
     }

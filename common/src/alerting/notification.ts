@@ -24,18 +24,18 @@ const LEVEL_NAMES: Record<AlertLevel, Record<Language, string>> = {
 
 const TITLE_TEMPLATES: Record<
     Language,
-    { travel: (level: string, place: string) => string; emergency: (title: string) => string }
+    { travel: (level: string, destination: string) => string; emergency: (title: string) => string }
 > = {
     en: {
-        travel: (level, place) => `${level} travel alert: ${place}`,
+        travel: (level, destination) => `${level} travel alert: ${destination}`,
         emergency: (title) => `Emergency: ${title}`,
     },
     'zh-Hant': {
-        travel: (level, place) => `${level}外遊警示：${place}`,
+        travel: (level, destination) => `${level}外遊警示：${destination}`,
         emergency: (title) => `緊急警示：${title}`,
     },
     'zh-Hans': {
-        travel: (level, place) => `${level}外游警示：${place}`,
+        travel: (level, destination) => `${level}外游警示：${destination}`,
         emergency: (title) => `紧急警示：${title}`,
     },
 };
@@ -58,9 +58,9 @@ function composeText(alert: NotifiedAlert, language: Language): NotificationText
     const templates = TITLE_TEMPLATES[language];
     if (alert.type === 'travel' && alert.destination !== null) {
         const scope = alert.scope === null ? '' : ` (${localizeText(alert.scope, language)})`;
-        const place = localizeText(alert.destination, language) + scope;
+        const destination = localizeText(alert.destination, language) + scope;
         return {
-            title: templates.travel(LEVEL_NAMES[alert.level][language], place),
+            title: templates.travel(LEVEL_NAMES[alert.level][language], destination),
             body: `${title}\n${body}`,
         };
     }

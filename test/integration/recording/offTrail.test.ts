@@ -16,11 +16,11 @@ async function countWarningsOnWalk(route: Offset[], walk: Offset[]) {
 
 it('warns at the 3rd and 11th of 55, 55, 55, 45, 55, 55, 55, 25, 55, 55, 55 m', async () => {
     const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
-    await phone.strayFromRoute([0]);
+    await phone.leaveRoute([0]);
     const warningCounts = [];
 
     for (const distanceM of [55, 55, 55, 45, 55, 55, 55, 25, 55, 55, 55]) {
-        await phone.strayFromRoute([distanceM]);
+        await phone.leaveRoute([distanceM]);
         warningCounts.push(listWarnings(phone).length);
     }
 
@@ -62,7 +62,7 @@ describe('gives no warning', () => {
         const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
         await phone.recording.pauseRecording();
 
-        await phone.strayFromRoute([60, 60, 60]);
+        await phone.leaveRoute([60, 60, 60]);
 
         expect(listWarnings(phone)).toEqual([]);
     });
@@ -80,11 +80,11 @@ it.each([true, false])(
     'does not warn again after a restart with relaunchInForeground %s',
     async (relaunchInForeground) => {
         const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
-        await phone.strayFromRoute([0, 60, 60, 60]);
+        await phone.leaveRoute([0, 60, 60, 60]);
         await phone.restart({ relaunchInForeground });
         await phone.recording.resumeRecording();
 
-        await phone.strayFromRoute([60, 60, 60, 60]);
+        await phone.leaveRoute([60, 60, 60, 60]);
 
         expect(listWarnings(phone)).toHaveLength(1);
     },
@@ -92,10 +92,10 @@ it.each([true, false])(
 
 it('counts the 3 fixes across a background relaunch', async () => {
     const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
-    await phone.strayFromRoute([0, 60, 60]);
+    await phone.leaveRoute([0, 60, 60]);
     await phone.restart({ relaunchInForeground: false });
 
-    await phone.strayFromRoute([60]);
+    await phone.leaveRoute([60]);
 
     expect(listWarnings(phone)).toHaveLength(1);
 });
@@ -104,17 +104,17 @@ it('warns with a full disk too', async () => {
     const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
     phone.environment.disk.isFull = true;
 
-    await phone.strayFromRoute([0, 60, 60, 60]);
+    await phone.leaveRoute([0, 60, 60, 60]);
 
     expect(listWarnings(phone)).toHaveLength(1);
 });
 
 it('keeps the way back current until the user is within 30 m', async () => {
     const phone = await RecordingPhone.startRecording('hike', STRAIGHT_ROUTE);
-    await phone.strayFromRoute([0, 60, 60, 60, 40]);
+    await phone.leaveRoute([0, 60, 60, 60, 40]);
     expect(phone.activity?.offTrail?.distanceM).toBeCloseTo(40, 0);
 
-    await phone.strayFromRoute([25]);
+    await phone.leaveRoute([25]);
 
     expect(phone.activity?.offTrail).toBeNull();
 });

@@ -152,18 +152,18 @@ describe('the clock', () => {
 });
 
 describe('steps', () => {
-    async function takeSteps(phone: RecordingPhone, stepCount: number) {
+    async function addSteps(phone: RecordingPhone, stepCount: number) {
         await phone.environment.clock.advance(1000);
         phone.gateways.pedometer.addSteps(stepCount);
     }
 
     it('are counted outside pauses', async () => {
         const phone = await RecordingPhone.startRecording();
-        await takeSteps(phone, 100);
+        await addSteps(phone, 100);
         await phone.recording.pauseRecording();
-        await takeSteps(phone, 50);
+        await addSteps(phone, 50);
         await phone.recording.resumeRecording();
-        await takeSteps(phone, 20);
+        await addSteps(phone, 20);
 
         expect(await phone.recording.saveRecording()).toMatchObject({
             steps: 120,
@@ -176,14 +176,14 @@ describe('steps', () => {
         phone.environment.permissions.setStatus('motion', 'denied');
         await phone.launch();
         await phone.recording.startRecording('hike');
-        await takeSteps(phone, 100);
+        await addSteps(phone, 100);
 
         expect((await phone.recording.saveRecording()).steps).toBeNull();
     });
 
     it('are not counted for a ride', async () => {
         const phone = await RecordingPhone.startRecording('ride');
-        await takeSteps(phone, 100);
+        await addSteps(phone, 100);
 
         expect((await phone.recording.saveRecording()).steps).toBeNull();
     });
@@ -194,19 +194,19 @@ describe('steps', () => {
     ])('with the screen locked give %o', async ({ hasHistory, ...expected }) => {
         const phone = await RecordingPhone.startRecording();
         phone.gateways.pedometer.hasHistory = hasHistory;
-        await takeSteps(phone, 100);
+        await addSteps(phone, 100);
         phone.environment.lifecycle.setForeground(false);
-        await takeSteps(phone, 50);
+        await addSteps(phone, 50);
 
         expect(await phone.recording.saveRecording()).toMatchObject(expected);
     });
 
     it('are marked as partial when some were missed while the app was closed', async () => {
         const phone = await RecordingPhone.startRecording();
-        await takeSteps(phone, 100);
+        await addSteps(phone, 100);
         await phone.walkEast(0, 60);
         phone.kill();
-        await takeSteps(phone, 500);
+        await addSteps(phone, 500);
         await phone.launch();
 
         expect(await phone.recording.saveRecording()).toMatchObject({

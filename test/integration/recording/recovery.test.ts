@@ -167,7 +167,7 @@ describe('a kill at any storage write', () => {
         environment.disk.onBeforeWrite = () => {
             environment.isKilled = writeCount++ >= writeIndex;
         };
-        async function record() {
+        async function recordActivity() {
             await recording.startRecording('hike', STRAIGHT_ROUTE);
             for (const stepCount of stepCounts) {
                 await recording.resumeRecording();
@@ -184,7 +184,7 @@ describe('a kill at any storage write', () => {
             await recording.saveRecording();
             isFinished = true;
         }
-        void record();
+        void recordActivity();
         while (!isFinished && !environment.isKilled) {
             await flushPromises();
         }

@@ -6,7 +6,7 @@ import {
 } from '@waypost/common';
 
 /** A phone uploads every 5 minutes, so this is three missed uploads. */
-export const STALE_AGE_MS = 15 * MINUTE_MS;
+const STALE_AGE_MS = 15 * MINUTE_MS;
 /** A phone keeps a point every 30 s. After a longer interval, the route between is unknown. */
 const ROUTE_GAP_MS = 5 * MINUTE_MS;
 

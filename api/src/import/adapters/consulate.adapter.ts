@@ -25,16 +25,16 @@ function translateMissionName({ name, country, city }: StoredConsulate): Localiz
     const [, kind = '', placeName] = MISSION_NAME.exec(name.en ?? '') ?? [];
     const suffix = MISSION_KINDS[kind.toLowerCase()];
     const ownCity = city?.en === placeName ? city : null;
-    const place = kind.toLowerCase() === 'embassy' ? country : ownCity;
-    if (!suffix || !place?.['zh-Hant'] || name['zh-Hant'] || name['zh-Hans']) {
+    const locationName = kind.toLowerCase() === 'embassy' ? country : ownCity;
+    if (!suffix || !locationName?.['zh-Hant'] || name['zh-Hant'] || name['zh-Hans']) {
         return name;
     }
     // Place names can differ in more than their characters, such as 澳洲 and 澳大利亚.
-    const simplifiedPlace = place['zh-Hans'] ?? place['zh-Hant'];
+    const simplifiedLocationName = locationName['zh-Hans'] ?? locationName['zh-Hant'];
     return {
         ...name,
-        'zh-Hant': `中國駐${place['zh-Hant']}${suffix}`,
-        'zh-Hans': convertToSimplified(`中國駐${simplifiedPlace}${suffix}`),
+        'zh-Hant': `中國駐${locationName['zh-Hant']}${suffix}`,
+        'zh-Hans': convertToSimplified(`中國駐${simplifiedLocationName}${suffix}`),
     };
 }
 

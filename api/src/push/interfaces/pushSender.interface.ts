@@ -26,6 +26,6 @@ export type PushResult =
 
 export interface PushSender {
     /** Resolves with the outcome. A rejection, such as a connection error, counts as retryable. */
-    send(target: PushTarget, message: PushMessage): Promise<PushResult>;
+    sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult>;
     close(): void;
 }

@@ -57,7 +57,7 @@ export class ApnsSender implements PushSender {
         this.getProviderToken();
     }
 
-    async send(target: PushTarget, message: PushMessage): Promise<PushResult> {
+    async sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult> {
         const headers = {
             authorization: `bearer ${this.getProviderToken()}`,
             'apns-topic': this.credentials.bundleId,

@@ -63,7 +63,7 @@ export class FcmSender implements PushSender {
         });
     }
 
-    async send(target: PushTarget, message: PushMessage): Promise<PushResult> {
+    async sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult> {
         const { token: accessToken } = await this.authClient.getAccessToken();
         const response = await this.client.post(
             `/v1/projects/${this.credentials.projectId}/messages:send`,

@@ -46,18 +46,18 @@ beforeEach(() => {
 afterEach(() => senders.onApplicationShutdown());
 afterAll(() => Promise.all([server.stop(), sandboxServer.stop()]));
 
-function send(platform: PushPlatform, message = MESSAGE, target = TARGET) {
-    return senders.byPlatform[platform]?.send(target, message);
+function sendMessage(platform: PushPlatform, message = MESSAGE, target = TARGET) {
+    return senders.byPlatform[platform]?.sendNotification(target, message);
 }
 
 async function sendBatch(platform: PushPlatform, count: number) {
-    const results = await Promise.all(Array.from({ length: count }, () => send(platform)));
+    const results = await Promise.all(Array.from({ length: count }, () => sendMessage(platform)));
     return results.filter((result) => result?.status === 'sent').length;
 }
 
 describe('ApnsSender', () => {
     it('puts the custom data under body, where expo-notifications reads it', async () => {
-        await send('ios');
+        await sendMessage('ios');
 
         expect(JSON.parse(requests[0]?.body ?? '')).toEqual({
             aps: expect.objectContaining({
@@ -69,7 +69,7 @@ describe('ApnsSender', () => {
     });
 
     it('sends the topic, the expiration in seconds and the collapse id', async () => {
-        await send('ios');
+        await sendMessage('ios');
 
         expect(requests[0]?.headers).toMatchObject({
             ':path': '/3/device/abc123',
@@ -81,7 +81,7 @@ describe('ApnsSender', () => {
     });
 
     it('signs one provider token for all requests', async () => {
-        await Promise.all([send('ios'), send('ios')]);
+        await Promise.all([sendMessage('ios'), sendMessage('ios')]);
 
         const [first, second] = requests.map(({ headers }) => headers.authorization);
         const publicKey = APNS_KEY_PAIR.publicKey.export({ type: 'spki', format: 'pem' });
@@ -97,10 +97,10 @@ describe('ApnsSender', () => {
     });
 
     it('renews the provider token before it is an hour old', async () => {
-        await send('ios');
+        await sendMessage('ios');
         const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 59 * 60_000);
 
-        await send('ios');
+        await sendMessage('ios');
 
         clock.mockRestore();
         expect(requests[1]?.headers.authorization).not.toBe(requests[0]?.headers.authorization);
@@ -113,13 +113,16 @@ describe('ApnsSender', () => {
     });
 
     it("sends a development build's token to the sandbox", async () => {
-        const result = await send('ios', MESSAGE, { ...TARGET, apnsEnvironment: 'development' });
+        const result = await sendMessage('ios', MESSAGE, {
+            ...TARGET,
+            apnsEnvironment: 'development',
+        });
 
         expect([result, requests]).toEqual([{ status: 'sent' }, []]);
     });
 
     it('keeps a token within its path segment', async () => {
-        await send('ios', MESSAGE, { ...TARGET, token: 'a/b?c' });
+        await sendMessage('ios', MESSAGE, { ...TARGET, token: 'a/b?c' });
 
         expect(requests[0]?.headers[':path']).toBe('/3/device/a%2Fb%3Fc');
     });
@@ -127,7 +130,7 @@ describe('ApnsSender', () => {
 
 describe('FcmSender', () => {
     it('sends the data-only message that expo-notifications displays', async () => {
-        await send('android');
+        await sendMessage('android');
 
         expect(requests[0]?.headers).toMatchObject({
             ':path': '/v1/projects/waypost-test/messages:send',
@@ -158,14 +161,14 @@ it.each([
 ] as const)('%s treats %d %j as %s', async (platform, status, body, expectedStatus) => {
     reply = { status, body };
 
-    expect(await send(platform)).toMatchObject({ status: expectedStatus });
+    expect(await sendMessage(platform)).toMatchObject({ status: expectedStatus });
 });
 
 describe.each(['ios', 'android'] as const)('%s', (platform) => {
     it('reports Retry-After', async () => {
         reply = { status: 429, headers: { 'retry-after': '120' } };
 
-        expect(await send(platform)).toMatchObject({ retryAfterMs: 120_000 });
+        expect(await sendMessage(platform)).toMatchObject({ retryAfterMs: 120_000 });
     });
 
     it('stays within 4,096 bytes with the longest text in the widest encoding', async () => {
@@ -175,7 +178,7 @@ describe.each(['ios', 'android'] as const)('%s', (platform) => {
 
         const message = { ...MESSAGE, ...createNotificationText(draft, 'en'), data };
 
-        expect(await send(platform, message)).toEqual({ status: 'sent' });
+        expect(await sendMessage(platform, message)).toEqual({ status: 'sent' });
     });
 
     it('finishes the open request after GOAWAY, then reconnects', async () => {
@@ -183,7 +186,7 @@ describe.each(['ios', 'android'] as const)('%s', (platform) => {
             server.drainConnections();
             return reply;
         };
-        const firstResult = await send(platform);
+        const firstResult = await sendMessage(platform);
         server.handleRequest = () => reply;
 
         expect([firstResult, await sendBatch(platform, 10)]).toEqual([{ status: 'sent' }, 10]);
@@ -195,7 +198,7 @@ describe.each(['ios', 'android'] as const)('%s', (platform) => {
             return reply;
         };
 
-        await expect(send(platform)).rejects.toBeDefined();
+        await expect(sendMessage(platform)).rejects.toBeDefined();
     });
 });
 

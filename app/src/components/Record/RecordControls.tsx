@@ -33,7 +33,7 @@ export function RecordControls({
     const { isLargeText } = useTheme();
     const isFinishing = finishFlow.step === 'finishing';
 
-    function resume(): void {
+    function resumeRecording(): void {
         finishFlow.cancel();
         void recording.resumeRecording();
         onResume?.();
@@ -42,12 +42,12 @@ export function RecordControls({
     const toggle: ButtonProps =
         status === 'recording'
             ? { label: t('pause'), icon: 'pause', onPress: () => void recording.pauseRecording() }
-            : { label: t('resume'), icon: 'play', onPress: resume };
+            : { label: t('resume'), icon: 'play', onPress: resumeRecording };
     const finish: ButtonProps =
         status === 'interrupted'
             ? { label: t('common:save'), icon: 'check', onPress: finishFlow.stop }
             : { label: t('stop'), icon: 'stop', onPress: finishFlow.stop };
-    const shared = {
+    const sharedProps = {
         isCompact,
         style: isLargeText ? styles.growingButton : layout.fill,
         ...(isLargeText && { icon: undefined }),
@@ -55,8 +55,8 @@ export function RecordControls({
 
     return (
         <View style={styles.buttonRow}>
-            <Button {...toggle} {...shared} isDisabled={isFinishing} />
-            <Button {...finish} {...shared} variant="outline" isBusy={isFinishing} />
+            <Button {...toggle} {...sharedProps} isDisabled={isFinishing} />
+            <Button {...finish} {...sharedProps} variant="outline" isBusy={isFinishing} />
             <Sheet
                 isOpen={finishFlow.step === 'asking'}
                 title={t('shortTitle')}
@@ -67,9 +67,13 @@ export function RecordControls({
                         distance: formatter.formatDistance(MIN_RECORD_DISTANCE_M),
                     })}
                 </AppText>
-                <Button label={t('keepRecording')} onPress={resume} />
+                <Button label={t('keepRecording')} onPress={resumeRecording} />
                 <Button label={t('saveAnyway')} variant="outline" onPress={finishFlow.save} />
-                <Button label={t('discard')} variant="danger" onPress={finishFlow.discard} />
+                <Button
+                    label={t('discard')}
+                    variant="danger"
+                    onPress={finishFlow.discardRecording}
+                />
             </Sheet>
         </View>
     );

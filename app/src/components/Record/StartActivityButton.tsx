@@ -43,12 +43,12 @@ export function StartActivityButton({
             setOpenSheet('options');
             return;
         }
-        const question = {
+        const dialogOptions = {
             title: t('busyTitle'),
             message: t('busyMessage'),
             confirmLabel: t('openRecording'),
         };
-        if (isRecordingRoute || (await showDialog(question))) {
+        if (isRecordingRoute || (await showDialog(dialogOptions))) {
             navigation.navigate('Record');
         }
     }

@@ -10,7 +10,7 @@ export interface FinishFlow {
     step: 'idle' | 'asking' | 'finishing';
     stop: () => void;
     save: () => void;
-    discard: () => void;
+    discardRecording: () => void;
     cancel: () => void;
 }
 
@@ -37,7 +37,7 @@ export function useFinishRecording(onFinish: (recordId: string | null) => void):
         }
     }
 
-    async function finish(
+    async function finishRecording(
         endRecording: () => Promise<string | null>,
         reportFailure: () => unknown,
     ): Promise<void> {
@@ -52,14 +52,14 @@ export function useFinishRecording(onFinish: (recordId: string | null) => void):
     }
 
     function save(): Promise<void> {
-        return finish(
+        return finishRecording(
             async () => (await recording.saveRecording()).id,
             () => showDialog({ title: t('saveFailedTitle'), message: t('saveFailedMessage') }),
         );
     }
 
-    function discard(): Promise<void> {
-        return finish(
+    function discardRecording(): Promise<void> {
+        return finishRecording(
             () => recording.discardRecording().then(() => null),
             () => showToast(t('discardFailed')),
         );
@@ -80,7 +80,7 @@ export function useFinishRecording(onFinish: (recordId: string | null) => void):
         step,
         stop: () => void stop(),
         save: () => void save(),
-        discard: () => void discard(),
+        discardRecording: () => void discardRecording(),
         cancel: () => setStep('idle'),
     };
 }

@@ -30,32 +30,34 @@ export function useStartPermissions(kind: ActivityKind, hasRoute: boolean): Star
             .then((status) => setIsMotionUndetermined(status === 'undetermined'), console.error);
     }, [pedometer]);
 
-    const needs: Record<StartPermission, boolean> = {
+    const shouldRequest: Record<StartPermission, boolean> = {
         location: access.foreground === 'undetermined',
         motion: kind === 'hike' && isMotionUndetermined,
         notifications: hasRoute && notificationStatus === 'undetermined',
     };
 
     async function requestPermissions(): Promise<boolean> {
-        const newAccess = needs.location
+        const newAccess = shouldRequest.location
             ? await locationService.requestForegroundPermission()
             : access;
         if (!canLocate(newAccess) || !newAccess.isPrecise) {
             return false;
         }
-        if (needs.motion) {
+        if (shouldRequest.motion) {
             await pedometer.requestPermission().catch(console.error);
             setIsMotionUndetermined(false);
         }
-        if (needs.notifications) {
+        if (shouldRequest.notifications) {
             await pushService.requestPermission().catch(console.error);
         }
         return true;
     }
 
     return {
-        undetermined: (Object.keys(needs) as StartPermission[]).filter((name) => needs[name]),
-        isLocationRefused: !needs.location && !(canLocate(access) && access.isPrecise),
+        undetermined: (Object.keys(shouldRequest) as StartPermission[]).filter(
+            (name) => shouldRequest[name],
+        ),
+        isLocationRefused: !shouldRequest.location && !(canLocate(access) && access.isPrecise),
         areWarningsRefused:
             hasRoute && (notificationStatus === 'denied' || notificationStatus === 'blocked'),
         requestPermissions,

@@ -25,7 +25,7 @@ export function StartTrackingSheet({
     const form = useStartForm(tripPlan);
 
     async function startTracking(): Promise<void> {
-        if (await form.submit()) {
+        if (await form.submitForm()) {
             onStarted();
         }
     }

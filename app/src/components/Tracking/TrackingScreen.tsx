@@ -18,7 +18,7 @@ function StartView(): ReactElement {
     const { isLargeText } = useTheme();
     const form = useStartForm();
     const startButton = (
-        <Button label={t('start')} isBusy={form.isBusy} onPress={() => void form.submit()} />
+        <Button label={t('start')} isBusy={form.isBusy} onPress={() => void form.submitForm()} />
     );
     // Large text pushes the consent off the screen, so the button then follows it unpinned.
     return (

@@ -14,7 +14,7 @@ export interface StartForm {
     isBusy: boolean;
     changeValues: (changedValues: Partial<StartOptions>) => void;
     /** Explains and requests the permission if needed. Resolves true when tracking is on. */
-    submit: () => Promise<boolean>;
+    submitForm: () => Promise<boolean>;
 }
 
 /** `suggestedTripPlan` applies until the user changes the plan. */
@@ -72,7 +72,7 @@ export function useStartForm(suggestedTripPlan: TripPlan = {}): StartForm {
         }
     }
 
-    async function submit(): Promise<boolean> {
+    async function submitForm(): Promise<boolean> {
         setIsBusy(true);
         const result = await startWithPermission().finally(() => setIsBusy(false));
         setHasPhoneError(result === 'invalidPhone');
@@ -91,5 +91,5 @@ export function useStartForm(suggestedTripPlan: TripPlan = {}): StartForm {
         }
     }
 
-    return { values, hasPhoneError, phoneInputRef, isBusy, changeValues, submit };
+    return { values, hasPhoneError, phoneInputRef, isBusy, changeValues, submitForm };
 }

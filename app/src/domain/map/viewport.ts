@@ -15,7 +15,7 @@ export type Viewport = Camera & Size;
 export type Padding = Box;
 
 export const WORLD_WIDTH_AT_ZOOM_0 = 256;
-export const MIN_ZOOM = 3;
+const MIN_ZOOM = 3;
 export const MAX_ZOOM = 18;
 /** A single point or a short walk is shown with its surroundings. */
 export const MAX_FIT_ZOOM = 16;
@@ -141,7 +141,10 @@ export function fitCameraAroundCorner(
     padding: Padding,
     corner: Size,
 ): Camera {
-    const beside = fitCamera(extent, size, { ...padding, right: padding.right + corner.width });
-    const above = fitCamera(extent, size, { ...padding, bottom: padding.bottom + corner.height });
-    return above.zoom >= beside.zoom ? above : beside;
+    const leftCamera = fitCamera(extent, size, { ...padding, right: padding.right + corner.width });
+    const topCamera = fitCamera(extent, size, {
+        ...padding,
+        bottom: padding.bottom + corner.height,
+    });
+    return topCamera.zoom >= leftCamera.zoom ? topCamera : leftCamera;
 }

@@ -49,11 +49,16 @@ function matchProgress(
     const maxCoveredM = previous?.maxCoveredM ?? 0;
     const calculateCost = ({ coveredM, distanceM }: Candidate): number =>
         Math.abs(coveredM - expectedM) + LATERAL_WEIGHT * distanceM;
-    const ahead = candidates.filter(({ coveredM }) => coveredM >= maxCoveredM - MAX_RETREAT_M);
-    const { coveredM } = (ahead.length > 0 ? ahead : candidates).reduce((best, candidate) =>
-        calculateCost(candidate) < calculateCost(best) ? candidate : best,
+    const forwardCandidates = candidates.filter(
+        ({ coveredM }) => coveredM >= maxCoveredM - MAX_RETREAT_M,
     );
-    return { coveredM, maxCoveredM: ahead.length > 0 ? Math.max(maxCoveredM, coveredM) : coveredM };
+    const { coveredM } = (forwardCandidates.length > 0 ? forwardCandidates : candidates).reduce(
+        (best, candidate) => (calculateCost(candidate) < calculateCost(best) ? candidate : best),
+    );
+    return {
+        coveredM,
+        maxCoveredM: forwardCandidates.length > 0 ? Math.max(maxCoveredM, coveredM) : coveredM,
+    };
 }
 
 /** A leap to a later pass is what walking in the other direction looks like, so it is a loss. */

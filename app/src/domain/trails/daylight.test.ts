@@ -7,7 +7,7 @@ function parseHongKongTime(text) {
     return Date.parse(`${text}:00+08:00`);
 }
 
-function forecast(startTime, durationMinutes) {
+function forecastWalk(startTime, durationMinutes) {
     return forecastDaylight(parseHongKongTime(startTime), durationMinutes, OBSERVATORY);
 }
 
@@ -17,7 +17,7 @@ it.each([
     ['2027-12-22T00:05', '2027-12-22T17:45'],
     ['2027-12-22T23:55', '2027-12-23T17:45'],
 ])('from %s the next sunset is within 3 minutes of %s', (startTime, expectedTime) => {
-    const errorMs = forecast(startTime, 60).sunsetMs - parseHongKongTime(expectedTime);
+    const errorMs = forecastWalk(startTime, 60).sunsetMs - parseHongKongTime(expectedTime);
 
     expect(Math.abs(errorMs)).toBeLessThan(3 * MINUTE_MS);
 });
@@ -31,9 +31,11 @@ it.each([
     ['18:30', 30, 'startsInDark'],
     ['05:00', 180, 'startsInDark'],
 ])('a start at %s for %d minutes is %s', (startTime, durationMinutes, expectedStatus) => {
-    expect(forecast(`2027-12-22T${startTime}`, durationMinutes).status).toBe(expectedStatus);
+    expect(forecastWalk(`2027-12-22T${startTime}`, durationMinutes).status).toBe(expectedStatus);
 });
 
 it('finishes after the walking time', () => {
-    expect(forecast('2027-12-22T09:41', 165).finishMs).toBe(parseHongKongTime('2027-12-22T12:26'));
+    expect(forecastWalk('2027-12-22T09:41', 165).finishMs).toBe(
+        parseHongKongTime('2027-12-22T12:26'),
+    );
 });

@@ -15,7 +15,7 @@ export interface DaylightForecast {
 }
 
 /** The walking time is an estimate, so a finish this close to sunset gets a caution. */
-export const SUNSET_MARGIN_MS = HOUR_MS;
+const SUNSET_MARGIN_MS = HOUR_MS;
 
 type SunTimes = Pick<DaylightForecast, 'sunriseMs' | 'sunsetMs'>;
 

@@ -18,7 +18,7 @@ export interface TrailFilter {
 }
 
 export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
-export const ANY_DISTANCE: DistanceRange = { minKm: null, maxKm: null };
+const ANY_DISTANCE: DistanceRange = { minKm: null, maxKm: null };
 export const EMPTY_TRAIL_FILTER: TrailFilter = {
     query: '',
     region: null,

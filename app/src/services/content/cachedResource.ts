@@ -45,7 +45,7 @@ export type ResourceDependencies = Pick<Gateways, 'clock' | 'fileStorage' | 'key
     apiClient: ApiClient;
 };
 
-export const CONTENT_DIRECTORY = 'documents/content';
+const CONTENT_DIRECTORY = 'documents/content';
 
 const metadataSchema = z.object({
     path: z.string(),

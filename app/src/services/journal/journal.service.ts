@@ -68,23 +68,25 @@ export class JournalService {
     /** Replaces a record with the same id. Rejects, and adds nothing, when the disk is full. */
     saveRecord({ points, segmentStartIndexes, ...summary }: ActivityRecord): Promise<void> {
         return this.mutex.runExclusive(async () => {
-            const others = (await this.getSummaries()).filter(({ id }) => id !== summary.id);
+            const otherSummaries = (await this.getSummaries()).filter(
+                ({ id }) => id !== summary.id,
+            );
             try {
                 await this.storage.writeRecord(summary, { points, segmentStartIndexes });
             } catch (error) {
                 await this.storage.removeRecord(summary.id);
                 throw error;
             }
-            await this.replaceSummaries([summary, ...others]);
+            await this.replaceSummaries([summary, ...otherSummaries]);
         });
     }
 
     deleteRecord(recordId: string): Promise<void> {
         return this.mutex.runExclusive(async () => {
-            const others = (await this.getSummaries()).filter(({ id }) => id !== recordId);
+            const otherSummaries = (await this.getSummaries()).filter(({ id }) => id !== recordId);
             await this.dependencies.fileStorage.deleteDirectory(EXPORT_DIRECTORY_PATH);
             await this.storage.removeRecord(recordId);
-            await this.replaceSummaries(others);
+            await this.replaceSummaries(otherSummaries);
         });
     }
 

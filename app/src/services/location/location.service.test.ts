@@ -19,18 +19,32 @@ async function setForeground(phone: HikerPhone, isInForeground: boolean) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('background updates', () => {
-    it('run at the shortest interval that a consumer needs, and stop with the last', async () => {
+    it('run at the shortest interval that a consumer needs', async () => {
         const phone = await launchHikerPhone();
-        const { location } = phone.gateways;
-        const slow = await addConsumer(phone, 30_000);
-        const fast = await addConsumer(phone, 1000);
-        expect(location.updateIntervalMs).toBe(1000);
 
-        await fast.consumer.setDemand(null);
-        expect(location.updateIntervalMs).toBe(30_000);
+        await addConsumer(phone, 30_000);
+        await addConsumer(phone, 1000);
 
-        await slow.consumer.setDemand(null);
-        expect(location.updateIntervalMs).toBeNull();
+        expect(phone.gateways.location.updateIntervalMs).toBe(1000);
+    });
+
+    it('return to the longer interval when the shorter demand ends', async () => {
+        const phone = await launchHikerPhone();
+        await addConsumer(phone, 30_000);
+        const { consumer } = await addConsumer(phone, 1000);
+
+        await consumer.setDemand(null);
+
+        expect(phone.gateways.location.updateIntervalMs).toBe(30_000);
+    });
+
+    it('stop when the last demand ends', async () => {
+        const phone = await launchHikerPhone();
+        const { consumer } = await addConsumer(phone, 1000);
+
+        await consumer.setDemand(null);
+
+        expect(phone.gateways.location.updateIntervalMs).toBeNull();
     });
 
     it('continue for another consumer after tracking stops', async () => {

@@ -177,7 +177,7 @@ export class TrackingService {
         }
         const clock = this.repository.readClock();
         try {
-            await this.repository.begin({
+            await this.repository.startSession({
                 phone,
                 tripPlan,
                 isRetentionExtended: options.isRetentionExtended ?? false,

@@ -90,7 +90,7 @@ export class TrackingRepository {
     }
 
     /** Rejects, and starts nothing, when the session cannot be stored. */
-    begin(active: ActiveTracking): Promise<void> {
+    startSession(active: ActiveTracking): Promise<void> {
         return this.storageMutex.runExclusive(async () => {
             this.queue.clear();
             await this.queue.save();

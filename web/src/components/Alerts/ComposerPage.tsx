@@ -37,7 +37,7 @@ function PublishPanel({ composer }: { composer: Composer }): ReactElement {
                 leftSection={<Icon path={shouldNotify ? mdiSend : mdiContentSaveOutline} />}
                 loading={save.isPending}
                 disabled={conflictingAlert !== null}
-                onClick={composer.submit}
+                onClick={composer.submitForm}
             >
                 {shouldNotify ? 'Publish' : 'Save changes'}
             </Button>

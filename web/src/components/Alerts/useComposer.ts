@@ -23,7 +23,7 @@ export interface Composer {
     /** The stored alert, if it is newer than the version that the form is based on. */
     conflictingAlert: ManagedAlert | null;
     save: UseMutationResult<ManagedAlert, Error, void>;
-    submit: () => Promise<void>;
+    submitForm: () => Promise<void>;
     resolveConflict: (resolution: 'keepDraft' | 'discardDraft') => void;
 }
 
@@ -54,7 +54,7 @@ export function useComposer(alert: ManagedAlert | null): Composer {
     });
     const shouldNotify = isNotifiableChange(alert, { ...draft, withdrawnAt: null }, nowMs);
 
-    async function submit(): Promise<void> {
+    async function submitForm(): Promise<void> {
         if (form.validate().hasErrors) {
             return;
         }
@@ -79,5 +79,5 @@ export function useComposer(alert: ManagedAlert | null): Composer {
 
     const hasConflict = alert !== null && alert.version > baseVersion && !save.isPending;
     const conflictingAlert = hasConflict ? alert : null;
-    return { form, draft, shouldNotify, conflictingAlert, save, submit, resolveConflict };
+    return { form, draft, shouldNotify, conflictingAlert, save, submitForm, resolveConflict };
 }

@@ -20,13 +20,13 @@ export function ImportPage(): ReactElement {
         >
             {COLLECTION_GROUPS.map((group) => (
                 <optgroup key={group} label={group}>
-                    {COLLECTION_NAMES.filter((each) => COLLECTION_INFO[each].group === group).map(
-                        (option) => (
-                            <option key={option} value={option}>
-                                {COLLECTION_INFO[option].title}
-                            </option>
-                        ),
-                    )}
+                    {COLLECTION_NAMES.filter(
+                        (collectionName) => COLLECTION_INFO[collectionName].group === group,
+                    ).map((option) => (
+                        <option key={option} value={option}>
+                            {COLLECTION_INFO[option].title}
+                        </option>
+                    ))}
                 </optgroup>
             ))}
         </NativeSelect>

@@ -17,7 +17,7 @@ function ChangeRow({ change, onTakeValue }: ChangeRowProps): ReactElement {
     const { field, baseValue, remoteValue } = change;
     const [isTaken, setIsTaken] = useState(!change.isConflicting);
 
-    function takeRemoteValue(): void {
+    function applyRemoteValue(): void {
         onTakeValue(field.key, remoteValue);
         setIsTaken(true);
     }
@@ -30,7 +30,7 @@ function ChangeRow({ change, onTakeValue }: ChangeRowProps): ReactElement {
                     {isTaken ? 'Copied into your form' : 'Saving replaces it with yours'}
                 </StatusBadge>
                 {!isTaken && (
-                    <Button variant="subtle" ml="auto" onClick={takeRemoteValue}>
+                    <Button variant="subtle" ml="auto" onClick={applyRemoteValue}>
                         Use theirs instead
                     </Button>
                 )}

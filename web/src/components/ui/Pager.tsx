@@ -20,8 +20,8 @@ export function Pager({
     onPrevious,
     onNext,
 }: PagerProps): ReactElement {
-    function turnPage(changePage: () => void): void {
-        changePage();
+    function changePage(onChange: () => void): void {
+        onChange();
         window.scrollTo({ top: 0 });
     }
 
@@ -34,7 +34,7 @@ export function Pager({
                         variant="default"
                         leftSection={<Icon path={mdiChevronLeft} />}
                         disabled={!hasPrevious}
-                        onClick={() => turnPage(onPrevious)}
+                        onClick={() => changePage(onPrevious)}
                     >
                         Previous
                     </Button>
@@ -42,7 +42,7 @@ export function Pager({
                         variant="default"
                         rightSection={<Icon path={mdiChevronRight} />}
                         disabled={!hasNext}
-                        onClick={() => turnPage(onNext)}
+                        onClick={() => changePage(onNext)}
                     >
                         Next
                     </Button>

@@ -6,7 +6,7 @@ import { confirmAction } from './confirmAction';
 /** Pass as the options of `navigate` to leave without a question, such as after a save. */
 export const WITHOUT_GUARD = { state: { isGuardSkipped: true } };
 
-export function confirmDiscard(): Promise<boolean> {
+function confirmDiscard(): Promise<boolean> {
     return confirmAction({
         title: 'Discard your changes?',
         message: 'What you entered has not been saved.',

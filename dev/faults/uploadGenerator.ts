@@ -11,7 +11,7 @@ const POINTS_PER_UPLOAD = 10;
 const UPLOAD_INTERVAL_MS = 120;
 
 /** Phones that upload to a random API process, and resend a batch until it is acknowledged. */
-export class UploadFleet {
+export class UploadGenerator {
     /** `<phone> <t>` of each acknowledged point. */
     readonly acknowledgedPoints: string[] = [];
     /** The status of each response; 0 for a failed connection. */
