@@ -2,6 +2,7 @@ import type { AppConfig } from '../../app/src/gateways/appConfig';
 import type { FakeEnvironment } from './fakeEnvironment';
 import { FakeAudioGateway } from './audio.fake';
 import { FakeBatteryGateway } from './battery.fake';
+import { FakeBrightnessGateway } from './brightness.fake';
 import { FakeCameraPermissionGateway } from './cameraPermission.fake';
 import type { FakeClockGateway } from './clock.fake';
 import { FakeCompassGateway } from './compass.fake';
@@ -27,6 +28,7 @@ export interface FakeGateways {
     config: AppConfig;
     audio: FakeAudioGateway;
     battery: FakeBatteryGateway;
+    brightness: FakeBrightnessGateway;
     cameraPermission: FakeCameraPermissionGateway;
     clock: FakeClockGateway;
     compass: FakeCompassGateway;
@@ -66,6 +68,7 @@ export function createFakeGateways(
         config: { ...DEFAULT_CONFIG, ...config },
         audio: new FakeAudioGateway(environment),
         battery: new FakeBatteryGateway(environment),
+        brightness: new FakeBrightnessGateway(),
         cameraPermission: new FakeCameraPermissionGateway(environment),
         clock: environment.clock,
         compass: new FakeCompassGateway(environment),

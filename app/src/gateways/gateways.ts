@@ -1,6 +1,7 @@
 import type { AppConfig } from './appConfig';
 import type { AudioGateway } from './audio.gateway';
 import type { BatteryGateway } from './battery.gateway';
+import type { BrightnessGateway } from './brightness.gateway';
 import type { CameraGateway } from './camera.gateway';
 import type { CameraPermissionGateway } from './cameraPermission.gateway';
 import type { ClockGateway } from './clock.gateway';
@@ -31,6 +32,7 @@ export interface Gateways {
     config: AppConfig;
     audio: AudioGateway;
     battery: BatteryGateway;
+    brightness: BrightnessGateway;
     cameraPermission: CameraPermissionGateway;
     clock: ClockGateway;
     compass: CompassGateway;

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Gateways } from '../gateways';
 import { ExpoAudioGateway } from './audio.expo';
 import { ExpoBatteryGateway } from './battery.expo';
+import { ExpoBrightnessGateway } from './brightness.expo';
 import { ExpoCameraPermissionGateway } from './cameraPermission.expo';
 import { ExpoClockGateway } from './clock.expo';
 import { ExpoCompassGateway } from './compass.expo';
@@ -35,6 +36,7 @@ export function createExpoGateways(): Gateways {
         ...base,
         audio: new ExpoAudioGateway(),
         battery: new ExpoBatteryGateway(),
+        brightness: new ExpoBrightnessGateway(),
         cameraPermission: new ExpoCameraPermissionGateway(),
         compass: new ExpoCompassGateway(),
         fileStorage: new ExpoFileStorageGateway(),

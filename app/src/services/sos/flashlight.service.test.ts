@@ -45,6 +45,27 @@ it('keeps the screen awake only while it is on', async () => {
     expect(keepAwake.activeTags.size).toBe(0);
 });
 
+it('maximizes the brightness only while the screen flashes', async () => {
+    const { flashlight, brightness } = await launchPhone();
+
+    flashlight.startScreen('sos');
+    expect(brightness.isMaximized).toBe(true);
+    flashlight.stop();
+
+    expect(brightness.isMaximized).toBe(false);
+});
+
+it('maximizes the brightness again after the screen was locked', async () => {
+    const { flashlight, brightness, lifecycle } = await launchPhone();
+    flashlight.startScreen('sos');
+    lifecycle.setForeground(false);
+    brightness.isMaximized = false;
+
+    lifecycle.setForeground(true);
+
+    expect(brightness.isMaximized).toBe(true);
+});
+
 it('uses the screen when the camera never becomes ready', async () => {
     const { flashlight, clock } = await launchPhone();
     await flashlight.startTorch('sos');

@@ -16,7 +16,10 @@ export interface FlashlightState {
     fallbackReason: 'cameraDenied' | 'torchUnavailable' | null;
 }
 
-type FlashlightDependencies = Pick<Gateways, 'cameraPermission' | 'clock' | 'keepAwake'>;
+type FlashlightDependencies = Pick<
+    Gateways,
+    'brightness' | 'cameraPermission' | 'clock' | 'keepAwake' | 'lifecycle'
+>;
 
 export const TORCH_READY_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -35,7 +38,15 @@ export class FlashlightService {
 
     constructor(private readonly dependencies: FlashlightDependencies) {}
 
-    async initialize(): Promise<void> {}
+    async initialize(): Promise<void> {
+        const { brightness, lifecycle } = this.dependencies;
+        // iOS resets the brightness when the screen locks.
+        lifecycle.onForegroundChange((isForeground) => {
+            if (isForeground && this.state.get().source === 'screen') {
+                void brightness.maximizeBrightness();
+            }
+        });
+    }
 
     /** Requests the camera permission if needed, and uses the screen without it. */
     async startTorch(mode: FlashlightMode): Promise<void> {
@@ -62,6 +73,7 @@ export class FlashlightService {
         fallbackReason: FlashlightState['fallbackReason'] = null,
     ): void {
         this.activateSource({ source: 'screen', mode, fallbackReason });
+        void this.dependencies.brightness.maximizeBrightness();
         this.startPattern();
     }
 
@@ -84,6 +96,7 @@ export class FlashlightService {
         this.cancelTimer?.();
         this.releaseScreen?.();
         this.releaseScreen = undefined;
+        void this.dependencies.brightness.restoreBrightness();
         this.state.update({ source: null, isLit: false, fallbackReason: null });
     }
 
