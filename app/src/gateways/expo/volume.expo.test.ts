@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
 
 import { ExpoVolumeGateway } from './volume.expo';
@@ -11,6 +12,12 @@ jest.mock('react-native-volume-manager', () => ({
 
 it('reads the media volume', async () => {
     expect(await new ExpoVolumeGateway().getVolume()).toBe(0.25);
+});
+
+it('takes 0 as unknown only on iOS', async () => {
+    jest.mocked(VolumeManager.getVolume).mockResolvedValueOnce({ volume: 0 });
+
+    expect(await new ExpoVolumeGateway().getVolume()).toBe(Platform.OS === 'ios' ? 0.5 : 0);
 });
 
 it('sets the media volume and leaves the system’s indicator enabled', async () => {
