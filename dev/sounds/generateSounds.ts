@@ -8,12 +8,15 @@ import type { SoundName } from '../../app/src/gateways/audio.gateway';
 
 interface Sound {
     durationS: number;
+    sampleRateHz: number;
     /** Returns a value from -1 to 1. */
     getSample(timeS: number): number;
 }
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../app/assets/sounds');
 const SAMPLE_RATE_HZ = 22_050;
+/** Keeps a long file small, and is still more than twice the whistle's frequency. */
+const LOW_SAMPLE_RATE_HZ = 8000;
 const BYTES_PER_SAMPLE = 2;
 const HEADER_BYTE_COUNT = 44;
 const MAX_SAMPLE_VALUE = 32_767;
@@ -25,7 +28,10 @@ const CLICK_DECAY_S = 0.03;
 const WHISTLE_FREQUENCY_HZ = 3000;
 const TRILL_RATE_HZ = 30;
 const TRILL_DEPTH_HZ = 150;
-const BLAST_INTERVAL_S = 60 / 6;
+/** The distress signal is six blasts in one minute, then one minute of silence. */
+const BLAST_SERIES_S = 60;
+const BLAST_PAUSE_S = 60;
+const BLAST_INTERVAL_S = BLAST_SERIES_S / 6;
 const BLAST_DURATION_S = 3;
 const BLAST_FADE_S = 0.01;
 
@@ -40,6 +46,7 @@ const SOUNDS: Record<SoundName, Sound> = {
     metronome: {
         // 11 beats are a whole number of samples, so the loop keeps its rate.
         durationS: 11 * BEAT_INTERVAL_S,
+        sampleRateHz: SAMPLE_RATE_HZ,
         getSample: (timeS) => {
             const beatTimeS = timeS % BEAT_INTERVAL_S;
             return (
@@ -50,19 +57,24 @@ const SOUNDS: Record<SoundName, Sound> = {
     },
     // The silence is part of the file, because timers pause while the screen is locked.
     whistleBlasts: {
-        durationS: BLAST_INTERVAL_S,
+        durationS: BLAST_SERIES_S + BLAST_PAUSE_S,
+        sampleRateHz: LOW_SAMPLE_RATE_HZ,
         getSample: (timeS) => {
-            const edgeDistanceS = Math.max(0, Math.min(timeS, BLAST_DURATION_S - timeS));
+            const blastTimeS = timeS % BLAST_INTERVAL_S;
+            if (timeS >= BLAST_SERIES_S || blastTimeS >= BLAST_DURATION_S) {
+                return 0;
+            }
+            const edgeDistanceS = Math.min(blastTimeS, BLAST_DURATION_S - blastTimeS);
             return getWhistleSample(timeS) * Math.min(1, edgeDistanceS / BLAST_FADE_S);
         },
     },
     // Whole seconds hold whole cycles of both frequencies, so the loop has no click.
-    whistleContinuous: { durationS: 4, getSample: getWhistleSample },
+    whistleContinuous: { durationS: 4, sampleRateHz: SAMPLE_RATE_HZ, getSample: getWhistleSample },
 };
 
 /** Encodes mono 16-bit PCM. Compressed formats pad their ends, which leaves a gap in a loop. */
 function encodeWav(sound: Sound): Buffer {
-    const sampleCount = Math.round(sound.durationS * SAMPLE_RATE_HZ);
+    const sampleCount = Math.round(sound.durationS * sound.sampleRateHz);
     const wav = Buffer.alloc(HEADER_BYTE_COUNT + sampleCount * BYTES_PER_SAMPLE);
     wav.write('RIFF', 0);
     wav.writeUInt32LE(wav.length - 8, 4);
@@ -70,14 +82,14 @@ function encodeWav(sound: Sound): Buffer {
     wav.writeUInt32LE(16, 16); // Format chunk size
     wav.writeUInt16LE(1, 20); // PCM
     wav.writeUInt16LE(1, 22); // Channel count
-    wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-    wav.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
+    wav.writeUInt32LE(sound.sampleRateHz, 24);
+    wav.writeUInt32LE(sound.sampleRateHz * BYTES_PER_SAMPLE, 28);
     wav.writeUInt16LE(BYTES_PER_SAMPLE, 32);
     wav.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
     wav.write('data', 36);
     wav.writeUInt32LE(sampleCount * BYTES_PER_SAMPLE, 40);
     for (let index = 0; index < sampleCount; index += 1) {
-        const value = Math.round(sound.getSample(index / SAMPLE_RATE_HZ) * MAX_SAMPLE_VALUE);
+        const value = Math.round(sound.getSample(index / sound.sampleRateHz) * MAX_SAMPLE_VALUE);
         wav.writeInt16LE(value, HEADER_BYTE_COUNT + index * BYTES_PER_SAMPLE);
     }
     return wav;

@@ -3,7 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const sos = defineTranslations({
     emergencyServices: ['Police, fire and ambulance', '警察、消防及救護', '警察、消防及救护'],
     callNumber: ['Call {{phone}}', '致電 {{phone}}', '拨打 {{phone}}'],
-    tapToStop: ['On · tap to stop', '已開啟・點按停止', '已开启・点按停止'],
+    tapToStop: ['On · tap to stop', '已開啟 · 點按停止', '已开启 · 点按停止'],
     worksOffline: ['Works offline', '離線可用', '离线可用'],
     'abroad.title': ['Outside Hong Kong', '身處香港以外', '身处香港以外'],
     'abroad.summary': [
@@ -49,7 +49,7 @@ export const sos = defineTranslations({
         '如其後曾經移動，請告訴對方。',
         '如之后移动过，请告诉对方。',
     ],
-    'position.imprecise': ['This position is rough', '位置只屬大概', '位置不够精确'],
+    'position.imprecise': ['This position is rough', '位置未必準確', '位置不够精确'],
     'position.impreciseMessage': [
         'Describe what you can see around you too.',
         '請同時描述附近的景物。',
@@ -65,8 +65,8 @@ export const sos = defineTranslations({
     'safetyCheck.preview': ['Your message includes', '短訊會附上', '短信会附上'],
     'safetyCheck.note': [
         'Your messaging app opens with the text ready, and you press Send. It doesn’t go to emergency services.',
-        '短訊程式會開啟並填好內容，由你按「傳送」。短訊不會傳給緊急服務。',
-        '短信应用会打开并填好内容，由你点按“发送”。短信不会发给紧急服务。',
+        '短訊應用程式會開啟並填好內容，由你點按「傳送」。短訊不會傳送給警察、消防或救護部門。',
+        '短信应用会打开并填好内容，由你点按“发送”。短信不会发给警察、消防或救护部门。',
     ],
     'safetyCheck.permissionMessage': [
         'Your contacts can then see where you are.',
@@ -74,14 +74,14 @@ export const sos = defineTranslations({
         '让联系人知道你在哪里。',
     ],
     'safetyCheck.safe': ['I’m safe', '我平安', '我平安'],
-    'safetyCheck.help': ['I need help', '我需要幫助', '我需要帮助'],
+    'safetyCheck.help': ['I need help', '我需要協助', '我需要帮助'],
     'safetyCheck.opened': ['Check that it was sent', '請確認短訊已傳送', '请确认短信已发送'],
     'safetyCheck.openedMessage': [
         'Waypost can’t tell whether your message was sent. Look in your messaging app, and check that everyone is listed.',
-        '同路無法得知短訊是否已傳送。請在短訊程式查看，並確認收件人齊全。',
+        '同路無法得知短訊是否已傳送。請在短訊應用程式查看，並確認收件人齊全。',
         '同路无法得知短信是否已发送。请在短信应用中查看，并确认收件人齐全。',
     ],
-    'safetyCheck.notOpened': ['Couldn’t open messages', '未能開啟短訊程式', '无法打开短信应用'],
+    'safetyCheck.notOpened': ['Couldn’t open messages', '未能開啟短訊應用程式', '无法打开短信应用'],
     'safetyCheck.notOpenedMessage': [
         'Nothing was sent. You can send the same text with another app.',
         '短訊未有傳送。你可用其他應用程式傳送相同內容。',
@@ -96,7 +96,7 @@ export const sos = defineTranslations({
     'message.safe': ['I’m safe.', '我平安。', '我平安。'],
     'message.help': [
         'I need help. Call me now. If I don’t answer, call the emergency services and give them this message.',
-        '我需要幫助，請立即致電我。如我沒有接聽，請報警並轉告此短訊。',
+        '我需要協助，請立即致電給我。如我沒有接聽，請報警並轉告此短訊。',
         '我需要帮助，请立即给我打电话。如我没有接听，请报警并转告此短信。',
     ],
     'message.position': [
@@ -126,7 +126,7 @@ export const sos = defineTranslations({
     ],
     'contacts.count_one': ['{{count}} contact', '{{count}} 位聯絡人', '{{count}} 位联系人'],
     'contacts.count_other': ['{{count}} contacts', '{{count}} 位聯絡人', '{{count}} 位联系人'],
-    'contacts.add': ['Add a contact', '加入聯絡人', '添加联系人'],
+    'contacts.add': ['Add a contact', '新增聯絡人', '添加联系人'],
     'contacts.edit': ['Edit contact', '編輯聯絡人', '编辑联系人'],
     'contacts.limit': [
         'You can keep up to {{limit}} contacts',
@@ -136,7 +136,7 @@ export const sos = defineTranslations({
     'contacts.empty': ['Who should hear from you?', '你想通知誰？', '你想通知谁？'],
     'contacts.emptyMessage': [
         'Add at least one person. You can then text them “I’m safe” or “I need help” with your position.',
-        '加入至少一位聯絡人，即可用短訊報平安或求助，並附上你的位置。',
+        '新增至少一位聯絡人，即可用短訊報平安或求助，並附上你的位置。',
         '添加至少一位联系人，即可用短信报平安或求助，并附上你的位置。',
     ],
     'contacts.loadFailed': ['Couldn’t read your contacts', '未能讀取聯絡人', '无法读取联系人'],
@@ -174,24 +174,24 @@ export const sos = defineTranslations({
     ],
     'whistle.title': ['Whistle', '哨子', '哨子'],
     'whistle.lockScreenTitle': ['SOS whistle', 'SOS 哨子', 'SOS 哨子'],
-    'whistle.continuous': ['Continuous', '持續響起', '持续响起'],
+    'whistle.continuous': ['Continuous', '持續鳴響', '持续鸣响'],
     'whistle.continuousDescription': ['When people are nearby', '附近有人時使用', '附近有人时使用'],
     'whistle.blasts': ['Six blasts a minute', '每分鐘六響', '每分钟六响'],
     'whistle.blastsDescription': [
-        'A distress call, with gaps to listen',
-        '求救訊號，間歇時可聽回應',
-        '求救信号，间歇时可听回应',
+        'The distress signal. Pauses every other minute so you can listen.',
+        '求救訊號：每輪之後停一分鐘，讓你留意回應',
+        '求救信号：每轮之后停一分钟，便于你听回应',
     ],
     'whistle.note': [
         'Plays at full volume, even on silent or with the screen locked. Disconnect earphones first.',
         '以最大音量播放，靜音或鎖定螢幕時也會響。請先中斷耳機連接。',
         '以最大音量播放，静音或锁屏时也会响。请先断开耳机。',
     ],
-    'whistle.start': ['Start whistle', '響起哨子', '响起哨子'],
+    'whistle.start': ['Start whistle', '開啟哨子', '打开哨子'],
     'whistle.stop': ['Stop whistle', '停止哨子', '停止哨子'],
     'whistle.stopped': ['Stopped', '已停止', '已停止'],
-    'whistle.interrupted': ['Your phone stopped the whistle', '手機中斷了哨子', '手机中断了哨子'],
-    'whistle.failed': ['The whistle couldn’t play', '未能播放哨子聲', '无法播放哨子声'],
+    'whistle.interrupted': ['Your phone stopped the whistle', '手機中斷了哨子聲', '手机中断了哨声'],
+    'whistle.failed': ['The whistle couldn’t play', '未能播放哨子聲', '无法播放哨声'],
     'flashlight.title': ['Flashlight', '電筒', '手电筒'],
     'flashlight.sos': ['SOS signal', 'SOS 閃燈', 'SOS 闪灯'],
     'flashlight.sosDescription': [
@@ -213,8 +213,8 @@ export const sos = defineTranslations({
     ],
     'flashlight.note': [
         'The light needs camera access; nothing is recorded. Keep Waypost open while it’s on.',
-        '電筒需要相機權限，不會拍攝任何影像。使用時請保持同路開啟。',
-        '手电筒需要相机权限，不会拍摄任何影像。使用时请保持同路打开。',
+        '電筒需要相機權限，不會拍攝任何影像。使用時請勿離開應用程式。',
+        '手电筒需要相机权限，不会拍摄任何影像。使用时请勿离开应用。',
     ],
     'flashlight.stop': ['Stop light', '關閉燈光', '关闭灯光'],
     'flashlight.screenOn': [
@@ -233,8 +233,8 @@ export const sos = defineTranslations({
         '无法打开手电筒，改用屏幕发光',
     ],
     'flashlight.screenAdvice': [
-        'Turn the brightness up and face it outwards.',
-        '請調高亮度，並把螢幕朝向外面。',
-        '请调高亮度，并把屏幕朝向外面。',
+        'Hold it high, facing anyone who could see it.',
+        '請舉高手機，把螢幕朝向可能有人的地方。',
+        '请举高手机，把屏幕朝向可能有人的地方。',
     ],
 });
