@@ -12,6 +12,8 @@ import {
     getPathLines,
 } from '@waypost/common';
 
+import { createCountrySearch } from '../../app/src/domain/travel/searchCountries';
+import { formatPhoneNumber } from '../../app/src/services/formatter';
 import { waitUntil } from '../../dev/api/waitUntil';
 import { setUpTestApi } from '../support/testApi';
 
@@ -98,6 +100,27 @@ it("names every consulate's country in Chinese", async () => {
     const { items } = await getServed('consulates', 'zh-Hant');
 
     expect(items.filter(({ country }) => /[a-z]/i.test(country))).toEqual([]);
+});
+
+it("names every consulate's city and mission in Chinese", async () => {
+    const { items } = await getServed('consulates', 'zh-Hant');
+
+    expect(items.filter(({ city, name }) => /[a-z]/i.test(city + name))).toEqual([]);
+});
+
+it("groups every consulate's number without changing a digit", async () => {
+    const phones = (await getServed('consulates')).items.flatMap(({ phone }) => phone ?? []);
+
+    const digitGroups = phones.map((phone) => formatPhoneNumber(phone).split(' '));
+
+    expect(digitGroups.map((groups) => groups.join(''))).toEqual(phones);
+    expect(digitGroups.filter((groups) => groups.length < 2)).toEqual([]);
+});
+
+it.each(['大阪', '墨爾本', '墨尔本'])('finds a consulate by %s in English', async (city) => {
+    const searchConsulates = createCountrySearch((await getServed('consulates')).items);
+
+    expect(searchConsulates(city)).toHaveLength(1);
 });
 
 it('serves the terrain in file order', async () => {

@@ -1,5 +1,6 @@
 import { getCompassPoint } from '@waypost/common';
 import type { i18n as I18n } from 'i18next';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import { convertToCalendarTime, DAY_MS, HOUR_MS, isSameDay, MINUTE_MS } from '../domain/time';
 
@@ -9,10 +10,8 @@ export function padTwoDigits(value: number): string {
 
 /** Groups a number as it is read aloud: "2345 6789", "+852 1868", "+86 10 12308". */
 export function formatPhoneNumber(phone: string): string {
-    return phone
-        .replace(/^\+8610/, '+86 10 ')
-        .replace(/^(\+852)/, '$1 ')
-        .replace(/(^| )(\d{4})(\d{4})$/, '$1$2 $3');
+    const internationalNumber = parsePhoneNumberFromString(phone);
+    return internationalNumber?.formatInternational() ?? phone.replace(/^(\d{4})(\d{4})$/, '$1 $2');
 }
 
 /**

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CONSULAR_HOTLINE } from '../../domain/links';
+import { formatPhoneNumber } from '../../services/formatter';
 import { AppText, Button, Card, Flag, Icon, useLayoutStyles, useLinks, type IconName } from '../ui';
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -40,7 +41,7 @@ export function ConsulateCard({ consulate }: { consulate: Consulate }): ReactEle
             <View style={layout.tightColumn}>
                 <DetailLine
                     icon={phone ? 'phone-outline' : 'phone-off-outline'}
-                    text={phone ?? t('consulates.noPhone')}
+                    text={phone ? formatPhoneNumber(phone) : t('consulates.noPhone')}
                 />
                 {addressText && <DetailLine icon="map-marker-outline" text={addressText} />}
             </View>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatContactPhone, MAX_CONTACT_COUNT } from '../../domain/sos/emergencyContact';
+import { MAX_CONTACT_COUNT } from '../../domain/sos/emergencyContact';
+import { formatPhoneNumber } from '../../services/formatter';
 import { useAppSelector } from '../../store/useAppSelector';
 import { AppText, Icon, ListRow, RowGroup } from '../ui';
 
@@ -17,7 +18,7 @@ export function ContactRows(): ReactElement {
                     key={id}
                     icon="account"
                     title={name}
-                    subtitle={formatContactPhone(phone)}
+                    subtitle={formatPhoneNumber(phone)}
                     trailing={<Icon name="pencil-outline" color="secondaryText" />}
                     onPress={() => navigation.navigate('EmergencyContact', { contactId: id })}
                 >

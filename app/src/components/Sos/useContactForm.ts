@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import {
-    formatContactPhone,
     validateContact,
     type ContactDraft,
     type ContactErrors,
 } from '../../domain/sos/emergencyContact';
 import { useServices } from '../../providers/ServicesProvider';
+import { formatPhoneNumber } from '../../services/formatter';
 import { NEW_CONTACT_KEY } from '../../services/sos/sos.service';
 import { useAppSelector } from '../../store/useAppSelector';
 
@@ -32,7 +32,7 @@ export function useContactForm(contactKey = NEW_CONTACT_KEY): ContactForm {
         () =>
             drafts[contactKey] ?? {
                 name: contact?.name ?? '',
-                phone: formatContactPhone(contact?.phone ?? ''),
+                phone: formatPhoneNumber(contact?.phone ?? ''),
             },
     );
     const [isSubmitted, setIsSubmitted] = useState(false);

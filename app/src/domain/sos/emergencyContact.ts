@@ -34,11 +34,6 @@ export function parseContactPhone(input: string): string | null {
     return phone?.isValid() && phone.country !== 'HK' && !phone.ext ? phone.number : null;
 }
 
-/** "+852 9123 4567" */
-export function formatContactPhone(phone: string): string {
-    return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
-}
-
 export function validateContact(
     draft: ContactDraft,
     otherContacts: readonly EmergencyContact[],
