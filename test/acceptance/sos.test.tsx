@@ -166,6 +166,27 @@ describe('A fresh install with no network and every permission denied', () => {
         expect(screen.getByText('Recovery position')).toBeVisible();
     });
 
+    it('offers 999, first aid, helplines, guides, the whistle and the screen flash', async () => {
+        const { phone, listEvents, navigate } = await openSosOnFreshInstall();
+
+        await pressControl('Call 999');
+        await navigate('FirstAidTopic', { topicId: 'recovery-position' });
+        expect(screen.getByText('Put the near arm out')).toBeVisible();
+        await pressControl('Back');
+        await navigate('Helplines');
+        await pressControl(/\+852 1868/);
+        await pressControl('Back');
+        await navigate('SafetyGuide', { guideId: 'lost' });
+        expect(screen.getByText(/^Send the distress signal/)).toBeVisible();
+        await pressControl('Back');
+        await startSignal(/^Whistle/, /^Continuous/);
+        await startSignal(/^Flashlight/, /^SOS signal/);
+
+        expect(listEvents('call')).toEqual(['tel:999', 'tel:+8521868']);
+        expect(phone.gateways.audio.listPlayingSounds()).toEqual(['whistleContinuous']);
+        expect(isScreenLit()).toBe(true);
+    });
+
     it('calls a local number of a country that the user picks', async () => {
         const app = await openSosOnFreshInstall();
         await pressControl(/^Outside Hong Kong/);

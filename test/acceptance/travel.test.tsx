@@ -111,6 +111,29 @@ describe('consulates, offline after one launch with a network', () => {
     });
 });
 
+it('shows every Travel screen offline after one launch that opened none of them', async () => {
+    const phone = new TestPhone();
+    phone.contentServer.setCollection('consulates', [createConsulate()]);
+    phone.contentServer.setCollection('control-points', [createControlPoint()]);
+    phone.contentServer.alerts = [createStoredAlert()];
+    await phone.launch();
+    phone.environment.network.setMode('offline');
+    phone.kill();
+    const app = await renderApp(phone);
+
+    for (const [routeName, params, expectedText] of [
+        ['AlertList', { isTravelOnly: true }, 'Amber'],
+        ['Phrasebook', undefined, /こんにちは/],
+        ['Consulates', undefined, 'Chinese Embassy in Japan'],
+        ['Destination', { countryCode: 'JP' }, '119'],
+        ['Customs', undefined, 'Prohibited'],
+        ['BorderWaits', undefined, 'Lo Wu'],
+    ] as const) {
+        await app.navigate(routeName, params);
+        expect(screen.getAllByText(expectedText)[0]).toBeVisible();
+    }
+});
+
 it('does not present an unlisted customs article as allowed', async () => {
     await openFromTravelTab(new TestPhone(), 'Customs');
 

@@ -67,6 +67,14 @@ export const scenes: Scene[] = [
         },
     })),
     {
+        name: 'statement',
+        async run(driver) {
+            await showTyphoon(driver);
+            await driver.navigate('Weather');
+            await driver.tap('weather:statement');
+        },
+    },
+    {
         name: 'districts',
         async run(driver) {
             await driver.navigate('Weather');
