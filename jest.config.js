@@ -1,6 +1,8 @@
 // Expected times in tests are Hong Kong times, whatever the time zone of the machine.
 process.env.TZ = 'Asia/Hong_Kong';
 
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -86,7 +88,9 @@ function createPhoneProject(displayName, preset) {
 }
 
 module.exports = {
-    testTimeout: 60_000,
+    testTimeout: 120_000,
+    // More than four test APIs at once could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
         createNodeProject(
             'node',

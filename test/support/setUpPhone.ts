@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React captures a stack for every element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 10;
+
 jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
