@@ -13,6 +13,7 @@ export function normalizeSearchText(text: string): string {
 export function createSearch<Item>(
     items: readonly Item[],
     getTexts: (item: Item) => readonly (string | null | undefined)[],
+    containsWord = (text: string, word: string): boolean => text.includes(word),
 ): (query: string) => Item[] {
     const entries = items.map((item) => ({
         item,
@@ -21,7 +22,7 @@ export function createSearch<Item>(
     return (query) => {
         const words = normalizeSearchText(query).split(/\s+/);
         return entries
-            .filter(({ text }) => words.every((word) => text.includes(word)))
+            .filter(({ text }) => words.every((word) => containsWord(text, word)))
             .map(({ item }) => item);
     };
 }

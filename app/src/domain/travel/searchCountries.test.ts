@@ -22,6 +22,14 @@ it.each([
     expect(search(query)[0].countryCode).toBe(expected);
 });
 
+it('does not match Latin letters inside a word, such as "USA" in Busan', () => {
+    expect(search('USA').map(({ countryCode }) => countryCode)).toEqual(['US']);
+});
+
+it('matches Chinese characters inside a name', () => {
+    expect(search('國').map(({ countryCode }) => countryCode)).toContain('KR');
+});
+
 it('lists an embassy before the consulates of its country', () => {
     const consulates = [
         createConsulate({

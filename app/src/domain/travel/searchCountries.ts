@@ -10,16 +10,31 @@ export interface CountryItem {
     searchTerms?: string[];
 }
 
-/** Lists a country whose whole name is the query first: "UK" is Britain before it is Ukraine. */
-export function createCountrySearch<Item extends CountryItem>(
-    items: readonly Item[],
-): (query: string) => Item[] {
-    const search = createSearch(items, (item) => [
+function listSearchTexts(item: CountryItem): (string | null | undefined)[] {
+    return [
         item.country,
         item.city,
         ...getCountryAliases(item.countryCode),
         ...(item.searchTerms ?? []),
-    ]);
+    ];
+}
+
+const LATIN_LETTER = /[a-z]/;
+
+/** "UK" is not in Fukuoka, nor "USA" in Busan. Chinese has no spaces, so it matches anywhere. */
+function containsWordStart(text: string, word: string): boolean {
+    let index = text.indexOf(word);
+    while (index > 0 && LATIN_LETTER.test(text.charAt(index - 1))) {
+        index = text.indexOf(word, index + 1);
+    }
+    return index !== -1;
+}
+
+/** Lists a country whose whole name is the query first: "UK" is Britain before it is Ukraine. */
+export function createCountrySearch<Item extends CountryItem>(
+    items: readonly Item[],
+): (query: string) => Item[] {
+    const search = createSearch(items, listSearchTexts, containsWordStart);
     const countryNames = new Map(items.map(({ countryCode, country }) => [countryCode, country]));
     const countryCodesByName = new Map(
         [...countryNames].flatMap(([countryCode, country]) =>
