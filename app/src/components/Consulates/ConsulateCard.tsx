@@ -24,9 +24,11 @@ export function ConsulateCard({ consulate }: { consulate: Consulate }): ReactEle
     const layout = useLayoutStyles();
     const { callNumber, openMaps } = useLinks();
     const { name, city, country, countryCode, phone, addressText, lat, lng } = consulate;
-    const location = [city, country].filter(Boolean).join(', ');
+    const placeNames = [city, country].filter(Boolean);
     const mapDestination =
-        lat !== null && lng !== null ? { lat, lng } : addressText && `${addressText}, ${location}`;
+        lat !== null && lng !== null
+            ? { lat, lng }
+            : addressText && [addressText, ...placeNames].join(', ');
     return (
         <Card>
             <View style={layout.row}>
@@ -34,7 +36,7 @@ export function ConsulateCard({ consulate }: { consulate: Consulate }): ReactEle
                     <AppText variant="cardTitle" role="heading">
                         {name}
                     </AppText>
-                    <AppText variant="secondary">{location}</AppText>
+                    <AppText variant="secondary">{placeNames.join(' · ')}</AppText>
                 </View>
                 <Flag countryCode={countryCode} width={33} />
             </View>

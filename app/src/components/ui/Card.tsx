@@ -14,7 +14,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
     return <View style={[useCardStyles().card, style]} {...viewProps} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
     return <View style={useCardStyles().divider} />;
 }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createCallUrl, EMERGENCY_NUMBER } from '../../domain/links';
@@ -24,13 +24,15 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
                     message={t('crashMessage')}
                     action={{ label: t('retry'), onPress: resetErrorBoundary }}
                 />
+            </ScrollView>
+            <View style={[styles.footer, styles.crashFooter]}>
                 <Button
                     label={t('call999')}
                     icon="phone"
                     variant="danger"
                     onPress={() => void linking.openUrl(createCallUrl(EMERGENCY_NUMBER))}
                 />
-            </ScrollView>
+            </View>
         </SafeAreaView>
     );
 }

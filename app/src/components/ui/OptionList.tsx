@@ -18,11 +18,7 @@ export interface OptionListProps<Value> {
     onChange: (value: Value) => void;
 }
 
-export function OptionList<Value>({
-    options,
-    value,
-    onChange,
-}: OptionListProps<Value>): ReactElement {
+function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>): ReactElement {
     return (
         <RowGroup>
             {options.map((option) => {

@@ -26,6 +26,7 @@ export const useScreenStyles = createStyles(({ colors }) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: PAGE_MARGIN },
     footer: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md },
+    crashFooter: { paddingBottom: SPACING.md },
     homeHeader: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -178,9 +178,9 @@ export const sos = defineTranslations({
     'whistle.continuousDescription': ['When people are nearby', '附近有人時使用', '附近有人时使用'],
     'whistle.blasts': ['Six blasts a minute', '每分鐘六響', '每分钟六响'],
     'whistle.blastsDescription': [
-        'The distress signal. Pauses every other minute so you can listen.',
-        '求救訊號：每輪之後停一分鐘，讓你留意回應',
-        '求救信号：每轮之后停一分钟，便于你听回应',
+        'A distress call, then a minute’s pause to listen',
+        '求救訊號，每輪後停一分鐘聽回應',
+        '求救信号，每轮后停一分钟听回应',
     ],
     'whistle.note': [
         'Plays at full volume, even on silent or with the screen locked. Disconnect earphones first.',

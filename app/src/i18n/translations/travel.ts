@@ -5,8 +5,8 @@ export const travel = defineTranslations({
     'consulates.search': ['Country or city', '國家或城市', '国家或城市'],
     'consulates.residentsHotline': [
         'Hong Kong residents’ hotline, 24 hours',
-        '協助在外香港居民熱線（24 小時）',
-        '协助在外香港居民热线（24 小时）',
+        '在外香港居民 24 小時熱線',
+        '在外香港居民 24 小时热线',
     ],
     'consulates.ministryHotline': [
         'Foreign Ministry consular hotline',
