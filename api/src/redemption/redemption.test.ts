@@ -1,5 +1,6 @@
+import { randomBytes } from 'node:crypto';
+
 import { createGiftQrPayload, formatGiftCode } from '@waypost/common';
-import { nanoid } from 'nanoid';
 
 import { EditingClient } from '../../../test/fixtures/editingClient';
 import { STAMP_SPOTS } from '../../../test/fixtures/stamps';
@@ -8,7 +9,11 @@ import { GIFT_REQUESTS_PER_ADDRESS_PER_MINUTE } from './redemption.controller';
 
 const SPOT_IDS = STAMP_SPOTS.map(({ id }) => id);
 
-function requestCode(api: TestApi, cardId = nanoid(), attractionIds = SPOT_IDS) {
+function generateCardId() {
+    return randomBytes(16).toString('base64url').slice(0, 21);
+}
+
+function requestCode(api: TestApi, cardId = generateCardId(), attractionIds = SPOT_IDS) {
     return api.request().post('/gift-codes').send({ cardId, attractionIds });
 }
 
@@ -30,7 +35,7 @@ describe('gift codes', () => {
     });
 
     it('gives one code to concurrent requests for one card', async () => {
-        const cardId = nanoid();
+        const cardId = generateCardId();
 
         const codes = await Promise.all([1, 2, 3, 4].map(() => issueCode(cardId)));
 
@@ -38,7 +43,10 @@ describe('gift codes', () => {
     });
 
     it('refuses a card that lacks a stamp', async () => {
-        const response = await requestCode(api, nanoid(), [...SPOT_IDS.slice(1), 'another-spot']);
+        const response = await requestCode(api, generateCardId(), [
+            ...SPOT_IDS.slice(1),
+            'another-spot',
+        ]);
 
         expect(response.status).toBe(409);
     });
@@ -83,7 +91,7 @@ describe('gift codes', () => {
     });
 
     it('tells the card that its code was redeemed', async () => {
-        const cardId = nanoid();
+        const cardId = generateCardId();
         const redeem = await openCounter();
         const { code, redemption } = await redeem(await issueCode(cardId));
 
@@ -112,7 +120,7 @@ describe('gift codes', () => {
 
 describe('after an editor adds a stamp spot', () => {
     const api = setUpTestApi();
-    const cardId = nanoid();
+    const cardId = generateCardId();
     let code: string;
 
     beforeAll(async () => {

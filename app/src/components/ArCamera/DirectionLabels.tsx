@@ -13,6 +13,7 @@ import { useStyles } from './style';
 // In frame units. The nearest attraction has the lowest card, and every stem ends at the horizon.
 const CARD_WIDTH = 176;
 const CARD_HEIGHT = 44;
+const CARD_MARGIN = 6;
 const ROW_PITCH = 49;
 const LOWEST_CARD_TOP = 158;
 const HORIZON_Y = 226;
@@ -59,8 +60,8 @@ export function DirectionLabels({ labels, scale }: DirectionLabelsProps): ReactE
             ))}
             {rows.map(({ attraction, distanceM, x, top }) => {
                 const left = Math.min(
-                    Math.max(x - CARD_WIDTH / 2, 0),
-                    FRAME_SIZE.width - CARD_WIDTH,
+                    Math.max(x - CARD_WIDTH / 2, CARD_MARGIN),
+                    FRAME_SIZE.width - CARD_WIDTH - CARD_MARGIN,
                 );
                 return (
                     <View

@@ -2,7 +2,7 @@ import { calculateBearingDegrees, calculateDistanceM, type Coordinate } from '@w
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { COLLECTION_RADIUS_M, type FixVerdict } from '../../domain/stamps/assessFix';
+import { COLLECTION_RADIUS_M, type FixAssessment } from '../../domain/stamps/assessFix';
 import { useFormatter } from '../../providers/useFormatter';
 import { Banner, type IconName } from '../ui';
 
@@ -13,16 +13,16 @@ const APPEARANCES = {
     stale: { icon: 'clock-alert-outline', tone: 'warning' },
     inaccurate: { icon: 'map-marker-radius', tone: 'warning' },
     mocked: { icon: 'map-marker-off', tone: 'danger' },
-} as const satisfies Record<FixVerdict, { icon: IconName; tone: string }>;
+} as const satisfies Record<FixAssessment, { icon: IconName; tone: string }>;
 
 interface PositionNoticeProps {
-    verdict: FixVerdict;
+    assessment: FixAssessment;
     position: Coordinate | null;
     spot: Coordinate;
 }
 
 /** Says whether the stamp can be collected from here, and what to do if not. */
-export function PositionNotice({ verdict, position, spot }: PositionNoticeProps): ReactElement {
+export function PositionNotice({ assessment, position, spot }: PositionNoticeProps): ReactElement {
     const { t } = useTranslation('stamps');
     const formatter = useFormatter();
     const values = {
@@ -32,9 +32,9 @@ export function PositionNotice({ verdict, position, spot }: PositionNoticeProps)
     };
     return (
         <Banner
-            {...APPEARANCES[verdict]}
-            title={t(`verdict.${verdict}.title`, values)}
-            message={t(`verdict.${verdict}.message`, values)}
+            {...APPEARANCES[assessment]}
+            title={t(`assessment.${assessment}.title`, values)}
+            message={t(`assessment.${assessment}.message`, values)}
         />
     );
 }

@@ -40,7 +40,7 @@ export function StampDetails({
     const status = attempt?.spotId === spot.id ? attempt.status : null;
     const isJustCollected = collectedAt !== null && status !== null;
     const hasAccess = canLocate && access.isPrecise;
-    const verdict = assessFix(fix, spot, nowMs);
+    const assessment = assessFix(fix, spot, nowMs);
     const image = <StampImage drawing={spot.drawing} index={index} collectedAt={collectedAt} />;
 
     function renderNotice(): ReactElement {
@@ -73,7 +73,7 @@ export function StampDetails({
             );
         }
         return hasAccess ? (
-            <PositionNotice verdict={verdict} position={fix} spot={spot} />
+            <PositionNotice assessment={assessment} position={fix} spot={spot} />
         ) : (
             <LocationPrompt isPreciseRequired message={t('locationReason')} />
         );
@@ -93,7 +93,7 @@ export function StampDetails({
                 <Button
                     label={t('collect')}
                     icon="stamper"
-                    isDisabled={verdict === 'tooFar' || verdict === 'mocked'}
+                    isDisabled={assessment === 'tooFar' || assessment === 'mocked'}
                     isBusy={status === 'pending'}
                     onPress={() => void collectStamp(spot)}
                 />

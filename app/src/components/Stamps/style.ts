@@ -15,7 +15,7 @@ export function getStationery({ isDark }: Theme): typeof LIGHT_STATIONERY {
     return isDark ? DARK_STATIONERY : LIGHT_STATIONERY;
 }
 
-export const CELEBRATION_SIZE = 220;
+const CELEBRATION_SIZE = 220;
 
 export const useStyles = createStyles((theme) => {
     const { colors, isLargeText } = theme;

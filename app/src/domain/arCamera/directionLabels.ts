@@ -11,7 +11,7 @@ import { calculateTurnDegrees } from './heading';
 import { FRAME_SIZE, type CameraFacing } from './photoFrame';
 
 /** Across the short side of a 26 mm-equivalent lens. The camera module does not report its own. */
-export const FIELD_OF_VIEW_DEGREES = 53;
+const FIELD_OF_VIEW_DEGREES = 53;
 export const MAX_LABEL_DISTANCE_M = 10_000;
 /** Closer than this, the position's error decides the bearing. */
 const MIN_LABEL_DISTANCE_M = 30;

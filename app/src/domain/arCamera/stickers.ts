@@ -1,7 +1,7 @@
 import { FRAME_SIZE } from './photoFrame';
 
-export const MIN_STICKER_SIZE = 40;
-export const MAX_STICKER_SIZE = 360;
+const MIN_STICKER_SIZE = 40;
+const MAX_STICKER_SIZE = 360;
 
 /** A square sticker's centre and side in frame units, and its clockwise rotation. */
 export interface StickerPlacement {

@@ -4,13 +4,13 @@ import type { Fix } from '../fix';
 import { SECOND_MS } from '../time';
 
 export const COLLECTION_RADIUS_M = 100;
-export const MAX_ACCURACY_M = 50;
-export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_ACCURACY_M = 50;
+const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 
-export type FixVerdict = 'valid' | 'missing' | 'mocked' | 'stale' | 'inaccurate' | 'tooFar';
+export type FixAssessment = 'valid' | 'missing' | 'mocked' | 'stale' | 'inaccurate' | 'tooFar';
 
 /** Whether `fix` shows that the phone is at `spot` now, and if not, why. */
-export function assessFix(fix: Fix | null, spot: Coordinate, nowMs: number): FixVerdict {
+export function assessFix(fix: Fix | null, spot: Coordinate, nowMs: number): FixAssessment {
     if (!fix) {
         return 'missing';
     }

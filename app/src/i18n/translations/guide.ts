@@ -134,7 +134,7 @@ export const guide = defineTranslations({
     ],
     'review.title': ['Your photo', '你的相片', '你的照片'],
     'review.privacy': [
-        'Saved without location data. Waypost can add to your gallery, but can’t see it.',
+        'The photo has no location data. Waypost can add to your gallery, but can’t see it.',
         '相片不含位置資料。同路只能加入相片，不能查看你的相簿。',
         '照片不含位置信息。同路只能添加照片，不能查看你的相册。',
     ],

@@ -40,50 +40,50 @@ export const stamps = defineTranslations({
         '请清理手机存储空间后重试。',
     ],
     readFailed: ['Your stamps couldn’t be read', '未能讀取你的印章', '未能读取你的印章'],
-    'verdict.valid.title': ['You’re here', '你已到達', '你已到达'],
-    'verdict.valid.message': [
+    'assessment.valid.title': ['You’re here', '你已到達', '你已到达'],
+    'assessment.valid.message': [
         'This stamp is ready to collect.',
         '現在可以蓋印。',
         '现在可以盖章。',
     ],
-    'verdict.tooFar.title': [
+    'assessment.tooFar.title': [
         '{{distance}} to the {{direction}}',
         '在{{direction}}方 {{distance}}',
         '在{{direction}}方 {{distance}}',
     ],
-    'verdict.tooFar.message': [
+    'assessment.tooFar.message': [
         'Get within {{radiusM}} m to collect this stamp.',
         '走到 {{radiusM}} 米範圍內即可蓋印。',
         '走到 {{radiusM}} 米范围内即可盖章。',
     ],
-    'verdict.missing.title': ['Finding your position', '正在定位', '正在定位'],
-    'verdict.missing.message': [
+    'assessment.missing.title': ['Finding your position', '正在定位', '正在定位'],
+    'assessment.missing.message': [
         'This is quickest under open sky.',
         '在空曠地方定位會較快。',
         '在开阔处定位更快。',
     ],
-    'verdict.stale.title': ['Your position is out of date', '位置已過時', '位置已过时'],
-    'verdict.stale.message': [
+    'assessment.stale.title': ['Your position is out of date', '位置已過時', '位置已过时'],
+    'assessment.stale.message': [
         'Move into the open and try again. Check that your phone sets its time automatically.',
         '請到空曠地方再試，並確認手機已自動設定時間。',
         '请到开阔处重试，并确认手机已自动设置时间。',
     ],
-    'verdict.inaccurate.title': [
+    'assessment.inaccurate.title': [
         'Your position isn’t accurate enough',
         '定位未夠準確',
         '定位不够准确',
     ],
-    'verdict.inaccurate.message': [
+    'assessment.inaccurate.message': [
         'Step away from buildings and trees, and wait a moment.',
         '請遠離建築物和樹木，稍等片刻。',
         '请远离建筑物和树木，稍等片刻。',
     ],
-    'verdict.mocked.title': [
+    'assessment.mocked.title': [
         'Your location is simulated',
         '你正使用模擬位置',
         '你正在使用模拟位置',
     ],
-    'verdict.mocked.message': [
+    'assessment.mocked.message': [
         'Turn off the mock location app to collect stamps.',
         '請關閉模擬位置應用程式後再蓋印。',
         '请关闭模拟位置应用后再盖章。',

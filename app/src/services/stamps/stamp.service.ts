@@ -8,7 +8,7 @@ import {
 import { Mutex } from 'async-mutex';
 
 import { ObservableValue } from '../../domain/observableValue';
-import { assessFix, type FixVerdict } from '../../domain/stamps/assessFix';
+import { assessFix, type FixAssessment } from '../../domain/stamps/assessFix';
 import type { Gateways } from '../../gateways/gateways';
 import { EMPTY_STAMP_CARD, STAMP_CARD_FORMAT, type StampCard } from '../../storage/stamps.storage';
 import { StoredValue } from '../../storage/storedValue';
@@ -24,7 +24,7 @@ export interface StampState extends Pick<StampCard, 'stamps' | 'gift'> {
 }
 
 export type CollectResult =
-    'collected' | 'alreadyCollected' | 'saveFailed' | Exclude<FixVerdict, 'valid'>;
+    'collected' | 'alreadyCollected' | 'saveFailed' | Exclude<FixAssessment, 'valid'>;
 
 type StampDependencies = Pick<
     Gateways,
@@ -62,9 +62,9 @@ export class StampService {
 
     /** Needs no network. Never rejects. */
     async collectStamp(spot: Pick<Attraction, 'id' | 'lat' | 'lng'>): Promise<CollectResult> {
-        const verdict = await this.verifyPosition(spot);
-        if (verdict !== 'valid') {
-            return verdict;
+        const assessment = await this.verifyPosition(spot);
+        if (assessment !== 'valid') {
+            return assessment;
         }
         const result = await this.addStamp(spot.id).catch(() => 'saveFailed' as const);
         if (result === 'collected') {
@@ -82,7 +82,7 @@ export class StampService {
     }
 
     /** A watch can pause while the phone stands still, so a failing fix is requested anew. */
-    private async verifyPosition(spot: Pick<Attraction, 'lat' | 'lng'>): Promise<FixVerdict> {
+    private async verifyPosition(spot: Pick<Attraction, 'lat' | 'lng'>): Promise<FixAssessment> {
         const { clock, locationService } = this.dependencies;
         if (assessFix(locationService.state.get().lastFix, spot, clock.getTimeMs()) === 'valid') {
             return 'valid';
