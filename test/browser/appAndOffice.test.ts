@@ -88,8 +88,13 @@ it('shows a published alert in the app without a refresh, and removes it after w
 });
 
 async function decodeQrCode(screenshot: Buffer) {
-    const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-    return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })?.data;
+    const { data, info } = await sharp(screenshot)
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+    return jsQR(new Uint8ClampedArray(data), info.width, info.height, {
+        inversionAttempts: 'dontInvert',
+    })?.data;
 }
 
 it("redeems the QR code in a screenshot of a complete stamp card once, in the app's dark theme", async () => {
@@ -110,4 +115,30 @@ it("redeems the QR code in a screenshot of a complete stamp card once, in the ap
     await result.click();
     await office.keyboard.type(`${payload}\n`);
     expect(await readText(result.filter({ hasText: 'Already redeemed' }))).toContain('by you');
+});
+
+it("shows an editor's photograph on the attraction's screen", async () => {
+    const attractionId = 'birding-hut';
+    const path = `/content/attractions/items/${attractionId}`;
+    const office = await openBackOffice({ browser, apiUrl: api.url, role: 'editor', path });
+    const buffer = await sharp({
+        create: { width: 600, height: 400, channels: 3, background: 'red' },
+    })
+        .png()
+        .toBuffer();
+    await office
+        .locator('input[type=file]')
+        .setInputFiles({ name: 'hut.png', mimeType: 'image/png', buffer });
+    await office.getByAltText('Uploaded photograph').waitFor();
+    await clickButton(office, 'Save');
+    await office.getByText('Attraction saved').waitFor();
+    const phone = await launchPhone();
+
+    await phone.navigate('AttractionDetail', { attractionId });
+
+    const image = phone.page.getByTestId('guide-photo').locator('img');
+    const widthPx = await image.evaluate((element: HTMLImageElement) =>
+        element.decode().then(() => element.naturalWidth),
+    );
+    expect(widthPx).toBe(600);
 });
