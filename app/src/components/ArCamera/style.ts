@@ -3,22 +3,7 @@ import { createStyles, PAGE_MARGIN, RADIUS, SPACING } from '../../theme';
 export const FILTER_THUMBNAIL_SIZE = 52;
 const SHUTTER_SIZE = 72;
 
-export const useStyles = createStyles(({ colors, isLargeText }) => ({
-    entry: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingRight: SPACING.md,
-        borderRadius: RADIUS.card,
-        overflow: 'hidden',
-        backgroundColor: colors.card,
-    },
-    entryPicture: {
-        width: 88,
-        minHeight: 80,
-        alignSelf: 'stretch',
-        display: isLargeText ? 'none' : 'flex',
-    },
-    entryText: { flex: 1, padding: SPACING.md },
+export const useStyles = createStyles(({ colors }) => ({
     stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     frame: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.black },
     overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -20,6 +20,14 @@ export const useStyles = createStyles(({ colors, isLargeText }) => ({
     gridCard: { flexGrow: 1, flexBasis: '40%' },
     wideCard: { width: '100%' },
     sideCard: { flexDirection: 'row', alignItems: 'center' },
+    pictureRow: { paddingRight: SPACING.lg },
+    rowPicture: {
+        width: 88,
+        minHeight: 80,
+        alignSelf: 'stretch',
+        display: isLargeText ? 'none' : 'flex',
+    },
+    rowText: { flex: 1, padding: SPACING.md },
     rankBadge: {
         position: 'absolute',
         top: SPACING.sm,

@@ -4,12 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../store/useAppSelector';
-import { ListRow } from '../ui';
+import { drawRect, placeShape, type Shape } from '../Guide/artwork/kit';
+import { PictureRow } from '../Guide/PictureRow';
+import { getMotif } from './motifs';
 import { StampProgress } from './StampProgress';
+import { FRAMES } from './stampShapes';
 import { useStyles } from './style';
 import { useStampSlots } from './useStampSlots';
 
-/** The entry to the stamp card, for a `RowGroup`. */
+const MOTIF = getMotif('birdHide');
+const SAMPLE_STAMP: Shape = [
+    { path: FRAMES[0].outer, color: 'red', strokeWidth: 3 },
+    { path: FRAMES[0].inner, color: 'red', strokeWidth: 1 },
+    placeShape(
+        [
+            { path: MOTIF.solid, color: 'red' },
+            { path: MOTIF.lines, color: 'red', strokeWidth: 2 },
+        ],
+        0,
+        4,
+        1,
+    ),
+];
+const PICTURE = [drawRect('cream', -40, -40, 80, 80), placeShape(SAMPLE_STAMP, -33, -33, 0.66)];
+
+/** The More tab's entry to the stamp card. */
 export function StampCardRow(): ReactElement {
     const { t } = useTranslation('stamps');
     const styles = useStyles();
@@ -21,8 +40,8 @@ export function StampCardRow(): ReactElement {
             ? t('progress', { collectedCount, totalCount: slots.length })
             : t('summary');
     return (
-        <ListRow
-            icon={gift ? 'gift' : 'stamper'}
+        <PictureRow
+            picture={PICTURE}
             title={t('title')}
             subtitle={gift ? t(gift.redeemedAt ? 'gift.redeemed' : 'gift.ready') : progressText}
             onPress={() => navigation.navigate('StampCard')}
@@ -30,6 +49,6 @@ export function StampCardRow(): ReactElement {
             <View style={styles.rowProgress}>
                 <StampProgress collectedCount={collectedCount} totalCount={slots.length} />
             </View>
-        </ListRow>
+        </PictureRow>
     );
 }
