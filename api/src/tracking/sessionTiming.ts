@@ -1,6 +1,9 @@
-import { TRACKING_DURATION_MS, type CreateSessionRequest } from '@waypost/common';
+import {
+    EXTENDED_RETENTION_MS,
+    TRACKING_DURATION_MS,
+    type CreateSessionRequest,
+} from '@waypost/common';
 
-const EXTENDED_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 /** A smaller difference between the clocks cannot be told apart from the request's latency. */
 const CLOCK_TOLERANCE_MS = 10_000;
 

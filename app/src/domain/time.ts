@@ -1,7 +1,6 @@
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { MINUTE_MS } from '@waypost/common';
+
+export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@waypost/common';
 
 export const HONG_KONG_UTC_OFFSET_MINUTES = 8 * 60;
 

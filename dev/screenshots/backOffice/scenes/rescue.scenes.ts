@@ -2,6 +2,8 @@ import {
     convertToCoordinate,
     createCollectionResponseSchema,
     getPathLines,
+    HOUR_MS,
+    MINUTE_MS,
     type TrackingPoint,
 } from '@waypost/common';
 import type { Page } from 'playwright-core';
@@ -9,8 +11,6 @@ import { DataSource } from 'typeorm';
 
 import type { OfficeScene } from '../officeScene';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const HIKE_DURATION_MS = 2 * HOUR_MS;
 
 interface Hike {
