@@ -35,9 +35,9 @@ export const CHOKING = defineTopic({
             '拍背 5 次\n让他身体向前倾，一手支撑胸部。用另一只手的掌根，用力拍打两边肩胛骨之间。',
         ),
         defineText(
-            'Give 5 abdominal thrusts\nStand behind them. Put your fist just above the navel, hold it with your other hand, and pull sharply in and up. If they are pregnant or too big to reach around, put your fist on the centre of the breastbone and pull straight in.',
-            '腹部推壓 5 次\n站在他背後，拳頭放在肚臍稍上方，另一隻手握住拳頭，快速向內、向上拉。如屬孕婦或無法環抱其腹部，改把拳頭放在胸骨中央，向內推壓。',
-            '腹部推压 5 次\n站在他背后，拳头放在肚脐稍上方，另一只手握住拳头，快速向内、向上拉。如是孕妇或无法环抱其腹部，改把拳头放在胸骨中央，向内推压。',
+            'Give 5 abdominal thrusts\nStand behind them. Put your fist just above the navel, hold it with your other hand, and pull sharply in and up.\nIf they are pregnant or too big to reach around, put your fist on the centre of the breastbone and pull straight in.',
+            '腹部推壓 5 次\n站在他背後，拳頭放在肚臍稍上方，另一隻手握住拳頭，快速向內、向上拉。\n如屬孕婦或無法環抱其腹部，改把拳頭放在胸骨中央，向內推壓。',
+            '腹部推压 5 次\n站在他背后，拳头放在肚脐稍上方，另一只手握住拳头，快速向内、向上拉。\n如是孕妇或无法环抱其腹部，改把拳头放在胸骨中央，向内推压。',
         ),
         defineText(
             'Repeat until it clears\nAlternate 5 blows and 5 thrusts. Stop as soon as the object comes out. Have a doctor check them afterwards.',

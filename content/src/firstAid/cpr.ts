@@ -86,14 +86,14 @@ export const CHILD_CPR = defineTopic({
             '畅通气道\n让孩子仰卧在硬的平面。一手按额，一手提起下巴。儿童的头轻轻后仰；婴儿的头与身体保持成一直线。',
         ),
         defineText(
-            'Give 5 breaths first\nChild: pinch the nose and cover the mouth with yours. Baby under 1: cover both mouth and nose. Blow gently for 1 second, until the chest rises.',
-            '先吹氣 5 次\n兒童：捏住鼻子，用口封住他的口。1 歲以下嬰兒：同時封住口和鼻。每次輕吹 1 秒，至胸口升起。',
-            '先吹气 5 次\n儿童：捏住鼻子，用口封住他的口。1 岁以下婴儿：同时封住口和鼻。每次轻吹 1 秒，至胸口升起。',
+            'Give 5 breaths first\nChild: pinch the nose and cover the mouth with yours.\nBaby under 1: cover both mouth and nose.\nBlow gently for 1 second, until the chest rises.',
+            '先吹氣 5 次\n兒童：捏住鼻子，用口封住他的口。\n1 歲以下嬰兒：同時封住口和鼻。\n每次輕吹 1 秒，至胸口升起。',
+            '先吹气 5 次\n儿童：捏住鼻子，用口封住他的口。\n1 岁以下婴儿：同时封住口和鼻。\n每次轻吹 1 秒，至胸口升起。',
         ),
         defineText(
-            'Push the centre of the chest 30 times\nChild: heel of one hand, or both hands for a bigger child, about 5 cm deep. Baby: two thumbs with your hands around the chest, or the heel of one hand, about 4 cm deep. Push 100–120 times a minute.',
-            '按壓胸口中央 30 次\n兒童：用一隻手的掌根（較大的兒童可用雙手），按下約 5 厘米。嬰兒：雙手環抱胸部用兩隻拇指按，或用一隻手的掌根，按下約 4 厘米。每分鐘 100 至 120 次。',
-            '按压胸口中央 30 次\n儿童：用一只手的掌根（较大的儿童可用双手），按下约 5 厘米。婴儿：双手环抱胸部用两只拇指按，或用一只手的掌根，按下约 4 厘米。每分钟 100 至 120 次。',
+            'Push the centre of the chest 30 times\nChild: heel of one hand, or both hands for a bigger child, about 5 cm deep.\nBaby: two thumbs with your hands around the chest, or the heel of one hand, about 4 cm deep.\nPush 100–120 times a minute.',
+            '按壓胸口中央 30 次\n兒童：用一隻手的掌根（較大的兒童可用雙手），按下約 5 厘米。\n嬰兒：雙手環抱胸部用兩隻拇指按，或用一隻手的掌根，按下約 4 厘米。\n每分鐘 100 至 120 次。',
+            '按压胸口中央 30 次\n儿童：用一只手的掌根（较大的儿童可用双手），按下约 5 厘米。\n婴儿：双手环抱胸部用两只拇指按，或用一只手的掌根，按下约 4 厘米。\n每分钟 100 至 120 次。',
         ),
         defineText(
             'Repeat 2 breaths and 30 pushes\nBreaths matter for children, because the cause is usually a breathing problem. Continue until help takes over or they breathe normally.',
