@@ -13,9 +13,7 @@ export function MoreScreen(): ReactElement {
     return (
         <Screen title={t('tab.More')}>
             <GuideCard />
-            <RowGroup>
-                <StampCardRow />
-            </RowGroup>
+            <StampCardRow />
             <ArCameraRow />
             <RowGroup>
                 <ListRow

@@ -1,8 +1,11 @@
 import {
     BottomSheetBackdrop,
+    BottomSheetHandle,
     BottomSheetModal,
     BottomSheetScrollView,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import {
     createContext,
@@ -31,15 +34,25 @@ export interface SheetProps {
     title: string;
 }
 
+/** The library labels its parts in English. Screen reader users have the Close button instead. */
+const UNLABELLED = {
+    accessible: false,
+    accessibilityRole: 'none',
+    accessibilityLabel: '',
+} as const;
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     return (
-        <BottomSheetBackdrop
-            {...props}
-            appearsOnIndex={0}
-            disappearsOnIndex={-1}
-            accessible={false}
-        />
+        <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} {...UNLABELLED} />
     );
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+    return <BottomSheetHandle {...props} {...UNLABELLED} accessibilityHint="" />;
+}
+
+function Background({ pointerEvents, style }: BottomSheetBackgroundProps): ReactElement {
+    return <View style={[style, { pointerEvents }]} />;
 }
 
 /** A bottom sheet as tall as its content. The content is mounted only while it shows. */
@@ -99,11 +112,13 @@ export function Sheet({
     return (
         <BottomSheetModal
             ref={modalRef}
-            accessible={false}
+            {...UNLABELLED}
             stackBehavior="push"
             keyboardBlurBehavior="restore"
             topInset={insets.top + SPACING.lg}
             backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
             backgroundStyle={styles.sheetBackground}
             handleIndicatorStyle={styles.sheetHandle}
             onChange={handleChange}
