@@ -43,7 +43,7 @@ const ICONS = [
     },
 ];
 
-/** Writes the app's icons. Run it with `npx tsx dev/brand/generateIcons.ts`. */
+/** Writes the app's icons. Run it with `npm run assets:generate`. */
 async function generateIcons(): Promise<void> {
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
     for (const { name, size, viewBox, markup } of ICONS) {

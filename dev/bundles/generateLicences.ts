@@ -1,4 +1,4 @@
-// Rewrites the app's licence list. Run `npx tsx dev/bundles/generateLicences.ts` after changing
+// Rewrites the app's licence list. Run `npm run assets:generate` after changing
 // the app's dependencies.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';

@@ -1,4 +1,4 @@
-/** Writes the app's sounds. Run it with `npx tsx dev/sounds/generateSounds.ts`. */
+/** Writes the app's sounds. Run it with `npm run assets:generate`. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 

@@ -7,7 +7,7 @@ import { StoredValue } from '../../app/src/storage/storedValue';
 import { ATTRACTIONS } from '../../content/src/attractions';
 import { FEATURED_DISTRICTS } from '../../content/src/attractions/featuredDistricts';
 import { flushPromises } from '../../dev/gateways/clock.fake';
-import { pressControl, renderApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp } from '../support/renderApp';
 import { TestPhone } from '../support/testPhone';
 
 // The drawings are thousands of elements that every query would traverse.
@@ -152,7 +152,7 @@ describe('camera permission', () => {
     ])('when %s, leaves %d camera entries on the More tab', async (camera, entryCount) => {
         await renderApp(createPhone({ camera }));
 
-        await pressControl(/More/, 'tab');
+        await openTab('More');
 
         expect(screen.queryAllByText('AR camera')).toHaveLength(entryCount);
     });

@@ -2,19 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../app/src/domain/time';
 import { NEW_CONTACT_KEY } from '../../app/src/services/sos/sos.service';
-import { pressControl, renderApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp } from '../support/renderApp';
 import { TestPhone } from '../support/testPhone';
 
 const POST = { id: 'H003', lat: 22.2777477, lng: 114.1447474 };
 // 0.0004° of latitude is 44 m.
 const SOUTH_OF_POST = { lat: POST.lat - 0.0004, lng: POST.lng, accuracyM: 6 };
 const SHENZHEN = { lat: 22.547, lng: 114.118 };
-
-/** The tab navigator ends its transition on a real 32 ms timer. */
-async function openTab(name: string) {
-    await pressControl(name, 'tab');
-    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
-}
 
 async function openSos(phone: TestPhone) {
     const app = await renderApp(phone);
@@ -235,6 +229,15 @@ describe('Position', () => {
         await pressControl(/^999/);
 
         expect(app.listEvents('call')).toEqual(['tel:+8521868', 'tel:999']);
+    });
+
+    it('leads from first aid to the numbers for abroad in Shenzhen', async () => {
+        const app = await openSosAt(SHENZHEN);
+        await app.navigate('FirstAid');
+
+        await pressControl('Call for help');
+
+        expect(screen.getByRole('heading', { name: 'Outside Hong Kong' })).toBeVisible();
     });
 });
 

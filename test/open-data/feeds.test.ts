@@ -10,10 +10,13 @@ import {
     parseWarningStatements,
     parseWarningSummary,
 } from '@waypost/api/feed/parsers/weather.parser';
-import { alertsResponseSchema, DISTRICT_IDS, type Alert } from '@waypost/common';
+import { DISTRICT_IDS, type Alert } from '@waypost/common';
 
+import { listActiveAlerts } from '../../app/src/domain/alerts';
+import { ExpoHttpGateway } from '../../app/src/gateways/expo/http.expo';
 import { createTemporaryDatabase } from '../../dev/api/database';
 import { startDevelopmentApi } from '../../dev/api/startDevelopmentApi';
+import { FakePhone } from '../../dev/gateways/fakePhone';
 import { fetchAlerts } from '../fixtures/alertDrafts';
 import { setUpFeedServer } from '../support/testFeedServer';
 
@@ -99,15 +102,21 @@ describe('the two travel alert captures in order', () => {
     });
 });
 
-describe('the development API on the captures', () => {
+describe('the app, against the development API on the captures', () => {
     let alerts: Alert[];
 
     beforeAll(async () => {
         const database = await createTemporaryDatabase();
         const api = await startDevelopmentApi({ port: 0, databaseUrl: database.url });
         try {
-            const response = await fetch(`${api.url}/alerts`);
-            alerts = alertsResponseSchema.parse(await response.json()).items;
+            const phone = new FakePhone({ apiBaseUrl: api.url }, Date.now());
+            const http = new ExpoHttpGateway();
+            phone.environment.servers.push({
+                handleRequest: (request) => http.sendRequest(request),
+            });
+            await phone.restart({ relaunchInForeground: false });
+            await phone.services.alerts.refresh();
+            alerts = listActiveAlerts(phone.services.alerts.state.get().data.items, [], Date.now());
         } finally {
             await api.stop();
             await database.drop();

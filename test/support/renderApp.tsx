@@ -6,6 +6,11 @@ import { flushPromises } from '../../dev/gateways/clock.fake';
 import { createFakeViewGateways } from '../../dev/gateways/createFakeViewGateways';
 import type { TestPhone } from './testPhone';
 
+/** The tab navigator ends a transition, its first render included, on a real 32 ms timer. */
+function waitForTabTransition() {
+    return act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 /** Launches `phone` and renders the whole app on it. */
 export async function renderApp(phone: TestPhone) {
     await phone.launch();
@@ -15,6 +20,7 @@ export async function renderApp(phone: TestPhone) {
         <App services={phone.services} viewGateways={viewGateways} navigationRef={navigationRef} />,
     );
     await act(flushPromises);
+    await waitForTabTransition();
     return {
         viewGateways,
         unmount,
@@ -35,4 +41,9 @@ export async function pressControl(name: string | RegExp, role = 'button') {
         fireEvent.press(controls[controls.length - 1]);
         await flushPromises();
     });
+}
+
+export async function openTab(name: string) {
+    await pressControl(name, 'tab');
+    await waitForTabTransition();
 }

@@ -25,6 +25,7 @@ it.each([
     [-5000, 'just now'],
     [2 * MINUTE_MS, '2 min ago'],
     [3 * HOUR_MS + 5 * MINUTE_MS, '3 h 5 min ago'],
+    [3 * HOUR_MS, '3 h ago'],
     [4 * DAY_MS, '4 days ago'],
 ])('formats an age of %d ms as "%s"', (ageMs, expected) => {
     expect(formatter.formatAge(ageMs)).toBe(expected);

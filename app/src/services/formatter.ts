@@ -61,9 +61,11 @@ export class Formatter {
             return this.i18n.t('age.minutes', { value: totalMinutes });
         }
         if (ageMs < 2 * DAY_MS) {
-            return this.i18n.t('age.hours', {
-                hours: Math.floor(totalMinutes / 60),
-                minutes: totalMinutes % 60,
+            const hours = Math.floor(totalMinutes / 60);
+            const minutes = totalMinutes % 60;
+            return this.i18n.t(minutes === 0 ? 'age.hours' : 'age.hoursMinutes', {
+                hours,
+                minutes,
             });
         }
         return this.i18n.t('age.days', { value: Math.floor(ageMs / DAY_MS) });

@@ -60,6 +60,7 @@ export const common = defineTranslations({
         '未能顯示此畫面，你已儲存的資料不受影響。',
         '无法显示此页面，你已保存的数据不受影响。',
     ],
+    callForHelp: ['Call for help', '致電求助', '拨打求助电话'],
     call999: ['Call 999', '致電 999', '拨打 999'],
     'tab.Travel': ['Travel', '旅遊', '旅游'],
     'tab.Outdoor': ['Outdoor', '戶外', '户外'],
@@ -68,7 +69,8 @@ export const common = defineTranslations({
     'tab.More': ['More', '更多', '更多'],
     'age.now': ['just now', '剛剛', '刚刚'],
     'age.minutes': ['{{value}} min ago', '{{value}} 分鐘前', '{{value}} 分钟前'],
-    'age.hours': [
+    'age.hours': ['{{hours}} h ago', '{{hours}} 小時前', '{{hours}} 小时前'],
+    'age.hoursMinutes': [
         '{{hours}} h {{minutes}} min ago',
         '{{hours}} 小時 {{minutes}} 分鐘前',
         '{{hours}} 小时 {{minutes}} 分钟前',
