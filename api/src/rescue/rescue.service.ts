@@ -18,37 +18,47 @@ import { KeyService } from '../key/key.service';
 const MAX_POINTS_PER_SEARCH = 100_000;
 const MAX_ISO_TIME_MS = Date.parse('9999-12-31T00:00:00Z');
 
-/** The newest position first: after a renewal, the earlier session can have the later upload. */
+/**
+ * The sessions of number $1, which share $3 points equally. The newest position comes first: after
+ * a renewal, the earlier session can have the later upload. The points are one JSON value, which
+ * spares the busy event loop one parsed row for each.
+ */
 const SESSIONS_STATEMENT = `
-    SELECT key, left(encode(sha256(id_hash), 'hex'), 12) AS reference,
+    WITH session AS (
+        -- phone has no statistics. Without the array, the planner expects hundreds of sessions and
+        -- JIT-compiles the statement, which takes longer than running it.
+        SELECT * FROM tracking_session WHERE key = ANY (ARRAY(
+            SELECT key FROM tracking_session WHERE phone = $1 AND retained_until > $2
+        ))
+    )
+    SELECT left(encode(sha256(id_hash), 'hex'), 12) AS reference,
         started_at AS "startedAt", expires_at AS "expiresAt", retained_until AS "retainedUntil",
         last_upload_at AS "lastUploadAt", battery_percent AS "batteryPercent",
-        trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs"
-    FROM tracking_session WHERE phone = $1 AND retained_until > $2
+        trip_plan AS "tripPlan", clock_offset_ms::float8 AS "clockOffsetMs",
+        (
+            SELECT coalesce(json_agg(
+                json_build_array(lat, lng, t, accuracy_m, altitude_m, point.clock_offset_ms)
+                ORDER BY t
+            ), '[]')
+            FROM (
+                SELECT * FROM tracking_point WHERE session_key = session.key ORDER BY t DESC
+                LIMIT (SELECT ceil($3::float8 / count(*)) FROM session)
+            ) AS point
+        ) AS points
+    FROM session
     ORDER BY nullif(newest_t, 0) + clock_offset_ms DESC NULLS LAST,
         coalesce(last_upload_at, started_at) DESC, key DESC`;
 
-/** The newest $2 points of each session in $1. */
-const POINTS_STATEMENT = `
-    SELECT key, lat, lng, t::float8, accuracy_m AS "accuracyM", altitude_m AS "altitudeM",
-        clock_offset_ms::float8 AS "clockOffsetMs"
-    FROM unnest($1::bigint[]) AS key, LATERAL (
-        SELECT * FROM tracking_point WHERE session_key = key ORDER BY t DESC LIMIT $2
-    ) AS point
-    ORDER BY point.t`;
-
-interface PointRow {
-    key: string;
-    lat: number;
-    lng: number;
-    t: number;
-    accuracyM: number | null;
-    altitudeM: number | null;
-    clockOffsetMs: number;
-}
+type PointRow = [
+    lat: number,
+    lng: number,
+    t: number,
+    accuracyM: number | null,
+    altitudeM: number | null,
+    clockOffsetMs: number,
+];
 
 interface SessionRow {
-    key: string;
     reference: string;
     startedAt: Date;
     expiresAt: Date;
@@ -57,6 +67,7 @@ interface SessionRow {
     batteryPercent: number | null;
     tripPlan: TripPlan | null;
     clockOffsetMs: number;
+    points: PointRow[];
 }
 
 /** Clamped, so that one session's absurd times cannot make the whole response invalid. */
@@ -78,20 +89,20 @@ function correctTripPlan(tripPlan: TripPlan | null, clockOffsetMs: number): Trip
  */
 function toTrackingPoints(rows: PointRow[]): TrackingPoint[] {
     const points: TrackingPoint[] = [];
-    for (const row of rows) {
+    for (const [lat, lng, t, accuracyM, altitudeM, clockOffsetMs] of rows) {
         const minTimeMs = (points.at(-1)?.t ?? -1) + 1;
         points.push({
-            lat: row.lat,
-            lng: row.lng,
-            t: Math.max(toServerTimeMs(row.t, row.clockOffsetMs), minTimeMs),
-            accuracyM: row.accuracyM ?? undefined,
-            altitudeM: row.altitudeM ?? undefined,
+            lat,
+            lng,
+            t: Math.max(toServerTimeMs(t, clockOffsetMs), minTimeMs),
+            accuracyM: accuracyM ?? undefined,
+            altitudeM: altitudeM ?? undefined,
         });
     }
     return points;
 }
 
-function toRescueSession(row: SessionRow, points: PointRow[], now: Date): RescueSession {
+function toRescueSession(row: SessionRow, now: Date): RescueSession {
     return {
         reference: row.reference,
         state: row.expiresAt > now ? 'active' : 'expired',
@@ -101,7 +112,7 @@ function toRescueSession(row: SessionRow, points: PointRow[], now: Date): Rescue
         lastUploadAt: row.lastUploadAt?.toISOString() ?? null,
         batteryPercent: row.batteryPercent,
         tripPlan: correctTripPlan(row.tripPlan, row.clockOffsetMs),
-        points: toTrackingPoints(points),
+        points: toTrackingPoints(row.points),
     };
 }
 
@@ -130,21 +141,14 @@ export class RescueService {
             details: { reason: maskPhonesInText(reason, phone) },
         });
         const now = this.clock.getNow();
-        const rows = await this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [phone, now]);
-        const pointsByKey = await this.findPoints(rows.map(({ key }) => key));
+        const rows = await this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [
+            phone,
+            now,
+            MAX_POINTS_PER_SEARCH,
+        ]);
         return {
             searchedAt: now.toISOString(),
-            sessions: rows.map((row) => toRescueSession(row, pointsByKey.get(row.key) ?? [], now)),
+            sessions: rows.map((row) => toRescueSession(row, now)),
         };
-    }
-
-    private async findPoints(sessionKeys: string[]): Promise<Map<string, PointRow[]>> {
-        const pointsByKey = new Map(sessionKeys.map((key) => [key, [] as PointRow[]]));
-        const points = await this.dataSource.query<PointRow[]>(POINTS_STATEMENT, [
-            sessionKeys,
-            Math.ceil(MAX_POINTS_PER_SEARCH / Math.max(sessionKeys.length, 1)),
-        ]);
-        points.forEach((point) => pointsByKey.get(point.key)?.push(point));
-        return pointsByKey;
     }
 }

@@ -44,14 +44,19 @@ interface EmptyStateProps {
 /** For empty lists, errors and denied permissions: a picture, one sentence and one action. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
     const styles = useCardStyles();
+    const { isLargeText } = useTheme();
     return (
         <View style={styles.emptyState}>
-            <PostIllustration icon={icon} />
+            {!isLargeText && <PostIllustration icon={icon} />}
             <AppText variant="section" align="center" role="heading">
                 {title}
             </AppText>
             {message ? (
-                <AppText color="secondaryText" align="center">
+                <AppText
+                    variant={isLargeText ? 'secondary' : 'body'}
+                    color="secondaryText"
+                    align="center"
+                >
                     {message}
                 </AppText>
             ) : null}

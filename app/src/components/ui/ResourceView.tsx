@@ -1,6 +1,6 @@
 import { useTransition, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Resource } from '../../providers/useCollection';
 import { useFormatter } from '../../providers/useFormatter';
@@ -74,13 +74,18 @@ export function ResourceView<Data extends object>({
     if (status !== 'failed' || isRetrying) {
         return <Skeleton rowCount={isCompact ? 3 : 5} />;
     }
-    const ErrorView = isCompact ? Banner : EmptyState;
-    return (
-        <ErrorView
-            icon="cloud-off-outline"
-            title={t('loadFailedTitle')}
-            message={t('loadFailedMessage')}
-            action={{ label: t('retry'), onPress: () => startRetry(refresh) }}
-        />
+    const error = {
+        icon: 'cloud-off-outline',
+        title: t('loadFailedTitle'),
+        message: t('loadFailedMessage'),
+        action: { label: t('retry'), onPress: () => startRetry(refresh) },
+    } as const;
+    // The list or map that this replaces may be the only part of its screen that scrolls.
+    return isCompact ? (
+        <Banner {...error} />
+    ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+            <EmptyState {...error} />
+        </ScrollView>
     );
 }
