@@ -11,7 +11,7 @@ export const settings = defineTranslations({
     'topic.emergency': ['Emergency alerts', '緊急警示', '紧急警示'],
     'topic.weather': ['Weather warnings', '天氣警告', '天气警告'],
     'topic.travel': ['Travel alerts', '外遊警示', '外游警示'],
-    'topic.traffic': ['Special traffic arrangements', '特別交通安排', '特别交通安排'],
+    'topic.traffic': ['Special traffic news', '特別交通安排', '特别交通安排'],
     'channel.tracking': ['Hiker tracking', '遠足追蹤', '徒步追踪'],
     'channel.offTrail': ['Off-trail warnings', '偏離路線警告', '偏离路线警告'],
     alwaysOn: ['Always on', '長期開啟', '始终开启'],
