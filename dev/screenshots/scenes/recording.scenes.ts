@@ -46,7 +46,7 @@ function listLines({ path }: SceneRoute): { lat: number; lng: number; altitudeM?
     );
 }
 
-/** Records `distanceM` of a route, and then stays `strayM` east of that point. */
+/** Records `distanceM` of a route, and then stays `strayM` east and south of that point. */
 async function recordRoute(
     driver: PhoneDriver,
     { kind = 'hike' as ActivityKind, distanceM = 2400, strayM = 0, hasRoute = true } = {},
@@ -56,7 +56,7 @@ async function recordRoute(
         0,
         distanceM / STEP_M + 1,
     );
-    const lastPosition = moveCoordinate(positions.at(-1) ?? { lat: 0, lng: 0 }, [strayM, 0]);
+    const lastPosition = moveCoordinate(positions.at(-1) ?? { lat: 0, lng: 0 }, [strayM, -strayM]);
     const fixes = [...positions, lastPosition, lastPosition, lastPosition].map((position) =>
         createFix({
             ...position,
@@ -145,7 +145,7 @@ const PERMITTED_SCENES: Record<string, (driver: PhoneDriver) => Promise<void>> =
         await startTracking(driver);
         await driver.navigate('Record');
     },
-    'off-trail': (driver) => openRecord(driver, { strayM: 140 }),
+    'off-trail': (driver) => openRecord(driver, { strayM: 150 }),
     async 'ride-paused'(driver) {
         await openRecord(driver, { kind: 'ride', hasRoute: false });
         await driver.tap('recording:pause');

@@ -42,7 +42,7 @@ export function ActiveAlertsSection(): ReactElement {
                     </RowGroup>
                 )}
             </ResourceView>
-            {alerts.hasSampleAlerts && <SampleDataNotice />}
+            {visibleAlerts.some((alert) => alert.isSample) && <SampleDataNotice />}
         </>
     );
 }

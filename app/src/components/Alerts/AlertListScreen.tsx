@@ -51,6 +51,7 @@ export function AlertListScreen({ route }: ScreenProps<'AlertList'>): ReactEleme
 
     const activeAlerts = filterAlerts(alerts.activeAlerts);
     const endedAlerts = filterAlerts(alerts.endedAlerts);
+    const listedAlerts = [...activeAlerts, ...endedAlerts];
     const filterChips = isTravelOnly
         ? LEVEL_FILTERS.map((level) => ({
               value: level,
@@ -105,13 +106,15 @@ export function AlertListScreen({ route }: ScreenProps<'AlertList'>): ReactEleme
                 {() => (
                     <CardList
                         scrollResetKey={`${filter} ${query}`}
-                        data={[...activeAlerts, ...endedAlerts]}
+                        data={listedAlerts}
                         keyExtractor={(alert) => alert.id}
                         onRefresh={alerts.refresh}
                         header={
                             activeAlerts.length === 0
                                 ? emptyState
-                                : alerts.hasSampleAlerts && <SampleDataNotice />
+                                : listedAlerts.some((alert) => alert.isSample) && (
+                                      <SampleDataNotice />
+                                  )
                         }
                         renderItem={({ item: alert }) => (
                             <>

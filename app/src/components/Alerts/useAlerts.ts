@@ -9,8 +9,6 @@ import { useAppSelector } from '../../store/useAppSelector';
 interface Alerts extends Resource<AlertsResponse> {
     activeAlerts: Alert[];
     endedAlerts: Alert[];
-    /** True when any alert is development data. */
-    hasSampleAlerts: boolean;
     nowMs: number;
 }
 
@@ -25,7 +23,6 @@ export function useAlerts(): Alerts {
         refresh: () => alerts.refresh(),
         activeAlerts: listActiveAlerts(items, followedCountryCodes, nowMs),
         endedAlerts: listEndedAlerts(items, nowMs),
-        hasSampleAlerts: items.some((alert) => alert.isSample),
         nowMs,
     };
 }
