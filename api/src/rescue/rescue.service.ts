@@ -126,14 +126,14 @@ export class RescueService {
     ) {}
 
     /**
-     * The audit entry commits before anything is read. It omits the result, because an
+     * Nothing is returned until the audit entry commits. It omits the result, because an
      * administrator must not learn whether a number is tracked.
      */
     async searchSessions(
         rescuer: StaffAccount,
         { phone, reason, isRefresh }: RescueSearchRequest,
     ): Promise<RescueSearchResponse> {
-        await this.auditService.recordEvent({
+        const auditing = this.auditService.recordEvent({
             actor: rescuer,
             action: isRefresh ? 'rescue.refresh' : 'rescue.search',
             target: maskPhone(phone),
@@ -141,10 +141,13 @@ export class RescueService {
             details: { reason: maskPhonesInText(reason, phone) },
         });
         const now = this.clock.getNow();
-        const rows = await this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [
-            phone,
-            now,
-            MAX_POINTS_PER_SEARCH,
+        const [rows] = await Promise.all([
+            this.dataSource.query<SessionRow[]>(SESSIONS_STATEMENT, [
+                phone,
+                now,
+                MAX_POINTS_PER_SEARCH,
+            ]),
+            auditing,
         ]);
         return {
             searchedAt: now.toISOString(),
