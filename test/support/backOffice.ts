@@ -1,25 +1,27 @@
+import { join } from 'node:path';
+
 import type { LoginRequest, StaffRole } from '@waypost/common';
 import type { Browser, Locator, Page } from 'playwright-core';
 
-import { buildBackOffice, type BackOfficeBuild } from '../../dev/browser/buildBackOffice';
 import { launchChromium } from '../../dev/browser/launchChromium';
 import { openBackOffice } from '../../dev/browser/openBackOffice';
 import { TestApi, type TestApiOptions } from './testApi';
+
+/** `npm test` builds it once beforehand, because Vite allows one build of a project at a time. */
+const OFFICE_DIRECTORY = join(__dirname, '../../web/dist');
 
 /** The built back office, served by a test API and opened in Chromium. */
 export class TestBackOffice {
     readonly api = new TestApi();
     browser!: Browser;
-    private build?: BackOfficeBuild;
     private readonly pages: Page[] = [];
     private readonly pageErrors: Error[] = [];
 
     async start(options: TestApiOptions = {}) {
-        this.build = await buildBackOffice();
         this.browser = await launchChromium();
         await this.api.start({
             ...options,
-            environment: { OFFICE_DIRECTORY: this.build.directory, ...options.environment },
+            environment: { OFFICE_DIRECTORY, ...options.environment },
         });
     }
 
@@ -48,11 +50,10 @@ export class TestBackOffice {
     async stop() {
         await this.browser?.close();
         await this.api.stop();
-        await this.build?.remove();
     }
 }
 
-/** Builds and serves the back office once for the tests of a file. */
+/** Serves the back office for the tests of a file. */
 export function setUpBackOffice(options: TestApiOptions = {}) {
     const office = new TestBackOffice();
     beforeAll(() => office.start(options));
